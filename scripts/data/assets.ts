@@ -1,0 +1,22 @@
+import path from "node:path";
+import type { AreaCollection, LayerKind } from "@/shared/interfaces/area";
+import { at } from "../lib/refusal";
+import { checkTolerance } from "./overlap";
+import { readLayer } from "./read-layer";
+import { readRegulation } from "./read-regulation";
+
+/** Reads and checks a whole data folder. Each key becomes a JSON asset. */
+export const buildAssets = (folder: string): Record<string, object> => {
+  const read = <T>(name: string, reader: (file: string) => T): T =>
+    at(name, () => reader(path.join(folder, name)));
+  const layer = (kind: LayerKind): AreaCollection =>
+    read(`${kind}.geojson`, (file) => readLayer(file, kind));
+
+  const regulation = read("regulation.json", readRegulation);
+  const gha = layer("gha");
+  at("regulation.json", () =>
+    checkTolerance(gha, regulation.layers.gha.toleranceM),
+  );
+  const wma = layer("wma");
+  return { regulation, gha, wma, reserves: layer("reserves") };
+};

@@ -1,0 +1,118 @@
+import { rewind } from "@turf/rewind";
+import type { MultiPolygon } from "geojson";
+import { union } from "polyclip-ts";
+import polylabel from "polylabel";
+import { z } from "zod";
+import type { LonLat } from "@/domain/geo/point";
+import {
+  compareAreaNumbers,
+  readAreaNumber,
+} from "@/domain/locating/area-number";
+import type { Area, AreaCollection, LayerKind } from "@/shared/interfaces/area";
+import { readJson } from "../lib/files";
+import { at, refuse } from "../lib/refusal";
+import { isSamePoint, type Polygon, readPolygons } from "./read-polygons";
+
+const ID_PROPERTY: Record<LayerKind, string> = {
+  gha: "GHA",
+  wma: "NAME_E",
+  reserves: "adminAreaNameEng",
+};
+
+// ArcGIS puts the flag in either place.
+const limitFlag = z.object({ exceededTransferLimit: z.literal(true) });
+const cutOff = z.union([limitFlag, z.object({ properties: limitFlag })]);
+
+const collection = z.object({
+  type: z.literal("FeatureCollection"),
+  features: z.array(
+    z.object({
+      properties: z.record(z.string(), z.unknown()).nullish(),
+      geometry: z.looseObject({}).nullish(),
+    }),
+  ),
+});
+
+/** Null for land that is in no GHA, which the province's layer leaves blank. */
+const readId = (
+  kind: LayerKind,
+  properties: Record<string, unknown>,
+): string | null => {
+  const wanted = ID_PROPERTY[kind];
+  const key = Object.keys(properties).find(
+    (name) => name.toLowerCase() === wanted.toLowerCase(),
+  );
+  const text = String((key && properties[key]) ?? "")
+    .normalize("NFC")
+    .replace(/\s+/g, " ")
+    .trim();
+  if (kind !== "gha") return text || refuse(`it has no ${wanted}`);
+  return text
+    ? (readAreaNumber(text) ?? refuse(`"${text}" is not a GHA number`))
+    : null;
+};
+
+/** Six decimals are 0.1 m. */
+const round = ([lon, lat]: number[]): LonLat => [
+  Number(lon.toFixed(6)),
+  Number(lat.toFixed(6)),
+];
+
+const toArea = (id: string, features: Polygon[][]): Area => {
+  // Where an area's features touch, the line between them is no border.
+  const polygons =
+    features.length > 1
+      ? union(features[0], ...features.slice(1))
+      : features[0];
+  const coordinates = polygons.map((rings) =>
+    rings.map((ring) =>
+      ring
+        .map(round)
+        .filter((point, i, all) => i === 0 || !isSamePoint(point, all[i - 1])),
+    ),
+  );
+  const geometry = rewind({
+    type: "MultiPolygon",
+    coordinates,
+  }) as MultiPolygon;
+  const [roomiest] = geometry.coordinates
+    .map((rings) => polylabel(rings as Polygon, 0.001))
+    .sort((a, b) => b.distance - a.distance);
+  return {
+    type: "Feature",
+    properties: { id, label: round(roomiest) },
+    geometry,
+  };
+};
+
+/** A downloaded layer as the app bundles it: one feature an area, in order. */
+export const readLayer = (file: string, kind: LayerKind): AreaCollection => {
+  const json = readJson(file);
+  if (cutOff.safeParse(json).success) {
+    refuse(
+      "the server cut this reply off (exceededTransferLimit). Download the whole layer",
+    );
+  }
+  const { features } =
+    collection.safeParse(json).data ??
+    refuse("not a GeoJSON FeatureCollection");
+
+  const byId = new Map<string, Polygon[][]>();
+  features.forEach(({ properties, geometry }, index) => {
+    const id = at(`feature ${index + 1}`, () => readId(kind, properties ?? {}));
+    if (id === null) return;
+    const polygons = at(`feature ${index + 1} (${id})`, () =>
+      readPolygons(geometry),
+    );
+    byId.set(id, [...(byId.get(id) ?? []), polygons]);
+  });
+  if (byId.size === 0) refuse(`no feature has a ${ID_PROPERTY[kind]} property`);
+
+  const ids = [...byId.keys()].sort(
+    kind === "gha" ? compareAreaNumbers : undefined,
+  );
+  return {
+    type: "FeatureCollection",
+    features: ids.map((id) => toArea(id, byId.get(id)!)),
+  };
+};

@@ -1,0 +1,65 @@
+import { scratchFile } from "../../testing/scratch";
+import { locate } from "./locate";
+
+const run = (content, ...options) =>
+  locate([scratchFile("points.csv", content), ...options]);
+const CLEAN = "lat,lon,accuracy\n52.1457,-99.321837,5\n";
+
+test("it prints the banner, the areas and the unrounded distance", () => {
+  expect(run(CLEAN)).toEqual([
+    {
+      state: "border",
+      banner: "Near border of 15/20",
+      areas: ["15", "20"],
+      borderM: expect.closeTo(218, 0),
+    },
+  ]);
+  expect(run(CLEAN, "--lang", "fr")[0].banner).toBe(
+    "Près de la limite des ZCG 15/20",
+  );
+});
+
+test.each([
+  ["no accuracy column", "note,lon,lat\nstand,-99.321837,52.1457"],
+  ["semicolons and decimal commas", "lat;lon\r\n52,1457;−99,321837\r\n"],
+  [
+    "a title, blank rows and a BOM",
+    "\ufeffMy points\n\n LAT ,Lon\n,\n52.1457,-99.321837\n\n",
+  ],
+  [
+    "UTF-16 and tabs",
+    Buffer.from("\ufefflat\tlon\n52.1457\t-99.321837", "utf16le"),
+  ],
+])("a file with %s gives the same", (_, content) => {
+  expect(run(content)).toEqual(run(CLEAN));
+});
+
+test("rows with a time are one walk; without, each stands alone", () => {
+  const rows = [
+    "52.1457,-99.321837,0",
+    "52.1465,-99.321837,60",
+    "52.13,-99.321837,30",
+  ];
+  const states = (header) =>
+    run([header, ...rows].join("\n")).map(({ state }) => state);
+  expect(states("lat,lon,t")).toEqual(["border", "border", "border"]);
+  expect(states("lat,lon,note")).toEqual(["border", "inside", "inside"]);
+});
+
+test("an empty accuracy is unknown, and an invalid fix is discarded with a word", () => {
+  const complain = jest.spyOn(console, "error").mockImplementation(() => {});
+  expect(
+    run("lat,lon,accuracy\n52.16,-99.32,\n95,-99,5").map(({ state }) => state),
+  ).toEqual(["rough", "searching"]);
+  expect(complain).toHaveBeenCalledWith(expect.stringContaining("row 3"));
+});
+
+test.each([
+  ["x,y\n1,2", /no header row with the columns lat, lon/],
+  ["lat,lon\n52.1,west", /row 2: lon "west" is not a plain number/],
+  ["lat,lon\n52,1,-99,3", /row 2: more cells than columns/],
+  ['lat,lon,accuracy\n52,-99,"1,500"', /could be thousands or decimals/],
+  ["lat;lon;accuracy\n52,1;-99,3;1.500", /could be thousands or decimals/],
+])("%j is refused", (content, message) => {
+  expect(() => run(content)).toThrow(message);
+});

@@ -1,0 +1,124 @@
+const en = {
+  inside: "You are in GHA {{areas}}",
+  border_one: "Near border of {{areas}}",
+  border_other: "Near border of {{areas}}",
+  outside: "Outside any GHA",
+  rough: "Position too rough to tell",
+  searching: "Finding your position",
+  off: "Location off",
+  lastInside: "Last seen in GHA {{areas}}",
+  lastNear_one: "Last seen near border of {{areas}}",
+  lastNear_other: "Last seen near border of {{areas}}",
+  lastOutside: "Last seen outside any GHA",
+
+  borderWith: "Border with GHA {{area}}: {{distance}} {{direction}}",
+  outerEdge: "Edge of GHA {{area}}, no GHA beyond: {{distance}} {{direction}}",
+  gps: "GPS\u00a0±{{accuracy}}",
+  probablyIn:
+    "Probably on the {{area}} side, about {{distance}} from the border",
+  probablyOut:
+    "Probably outside GHA {{area}}, about {{distance}} from the border",
+  tooClose: "Too close to tell which side you are on",
+  nearest:
+    "Nearest is GHA {{area}}, {{distance}} {{direction}}. Other rules apply here.",
+  possible: "Could be GHA {{areas}}",
+  possibleOrNone: "Could be GHA {{areas}}, or outside any GHA",
+  allowPrecise:
+    "Location is approximate: allow precise location for this app in Settings.",
+  age: "{{age}} ago. Waiting for a new position.",
+  waiting: "Waiting for GPS",
+  advice:
+    "Move into the open, away from trees and vehicles. Without a network, the first fix can take a few minutes.",
+  denied: "This app may not use your location. Tap to allow it.",
+  servicesOff: "Location services are off on this device. Tap to turn them on.",
+  allowInBrowser:
+    "Allow location for this page in your browser’s site settings.",
+  simulated: "Simulated position",
+  noPosition: "No current position. Wait for GPS and try again.",
+  opensDetails: "Opens details of your position",
+
+  sheet: {
+    youAreIn: "You are in it. Its border is {{distance}} {{direction}}",
+    mappedIn:
+      "Mapped inside, but not certain. Its border is {{distance}} {{direction}}",
+    lastIn: "Your last position was in it, {{distance}} from its border",
+    away: "{{distance}} {{direction}}",
+    coordinates: "Coordinates",
+    copy: "Copy coordinates",
+    copied: "Coordinates copied",
+    copyFailed: "The coordinates could not be copied",
+    accuracy: "Accuracy",
+    age: "Age of the fix",
+    showBorder: "Show nearest border",
+    openSettings: "Allow precise location",
+    boundaries:
+      "Game Hunting Area (GHA) boundaries were copied on {{date}} and may be off by {{tolerance}}. The wording of the regulation (M.R. 220/86) governs.",
+    cue: "Vibrate near a border",
+    cueLimit: "Silent. Works only while the app is open.",
+  },
+};
+
+const fr: typeof en = {
+  inside: "Vous êtes dans la ZCG {{areas}}",
+  border_one: "Près de la limite de la ZCG {{areas}}",
+  border_other: "Près de la limite des ZCG {{areas}}",
+  outside: "Hors de toute ZCG",
+  rough: "Position trop imprécise",
+  searching: "Recherche de votre position",
+  off: "Localisation désactivée",
+  lastInside: "Dernière position dans la ZCG {{areas}}",
+  lastNear_one: "Dernière position près de la limite de la ZCG {{areas}}",
+  lastNear_other: "Dernière position près de la limite des ZCG {{areas}}",
+  lastOutside: "Dernière position hors de toute ZCG",
+
+  borderWith: "Limite avec la ZCG {{area}}\u00a0: {{distance}} {{direction}}",
+  outerEdge:
+    "Limite de la ZCG {{area}}, aucune ZCG au-delà\u00a0: {{distance}} {{direction}}",
+  gps: "GPS\u00a0±{{accuracy}}",
+  probablyIn:
+    "Probablement du côté de la ZCG {{area}}, à environ {{distance}} de la limite",
+  probablyOut:
+    "Probablement hors de la ZCG {{area}}, à environ {{distance}} de la limite",
+  tooClose: "Trop près pour savoir de quel côté vous êtes",
+  nearest:
+    "La plus proche est la ZCG {{area}}, à {{distance}} {{direction}}. D’autres règles s’appliquent ici.",
+  possible: "Peut-être la ZCG {{areas}}",
+  possibleOrNone: "Peut-être la ZCG {{areas}}, ou hors de toute ZCG",
+  allowPrecise:
+    "La position est approximative\u00a0: autorisez la position exacte pour cette appli dans les réglages.",
+  age: "Il y a {{age}}. En attente d’une nouvelle position.",
+  waiting: "En attente du GPS",
+  advice:
+    "Placez-vous à découvert, loin des arbres et des véhicules. Sans réseau, la première position peut prendre quelques minutes.",
+  denied:
+    "Cette appli n’a pas accès à votre position. Touchez pour l’autoriser.",
+  servicesOff:
+    "Le service de localisation de l’appareil est désactivé. Touchez pour l’activer.",
+  allowInBrowser:
+    "Autorisez la localisation pour cette page dans les paramètres du navigateur.",
+  simulated: "Position simulée",
+  noPosition: "Aucune position actuelle. Attendez le GPS et réessayez.",
+  opensDetails: "Ouvre les détails de votre position",
+
+  sheet: {
+    youAreIn: "Vous y êtes. Sa limite est à {{distance}} {{direction}}",
+    mappedIn:
+      "La carte vous y place, sans certitude. Sa limite est à {{distance}} {{direction}}",
+    lastIn: "Votre dernière position s’y trouvait, à {{distance}} de sa limite",
+    away: "À {{distance}} {{direction}}",
+    coordinates: "Coordonnées",
+    copy: "Copier les coordonnées",
+    copied: "Coordonnées copiées",
+    copyFailed: "Impossible de copier les coordonnées",
+    accuracy: "Précision",
+    age: "Âge de la position",
+    showBorder: "Voir la limite la plus proche",
+    openSettings: "Autoriser la position exacte",
+    boundaries:
+      "Les limites des zones de chasse au gibier (ZCG) ont été copiées le {{date}} et peuvent être décalées de {{tolerance}}. Le texte du règlement (R.M. 220/86) prévaut.",
+    cue: "Vibrer près d’une limite",
+    cueLimit: "Sans son. Seulement quand l’appli est ouverte.",
+  },
+};
+
+export const banner = { en, fr };

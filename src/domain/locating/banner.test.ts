@@ -1,0 +1,154 @@
+import * as fc from "fast-check";
+import { box, layerWith, metres, real } from "../../../testing/shapes";
+import {
+  readBanner,
+  startSensing,
+  withAccess,
+  withFix,
+  withInterruption,
+} from "./banner";
+import { NO_CUES, nextCue } from "./cue";
+import { readFix } from "./fix";
+import { fixedAt, judge } from "./verdict";
+
+const layer = layerWith({
+  14: [[box(-9000, -9000, 0, 9000)]],
+  15: [[box(0, -9000, 9000, 9000)]],
+});
+
+const report = (east, second, coords = {}) => {
+  const [longitude, latitude] = metres(east, 0);
+  return {
+    timestamp: second * 1000,
+    coords: { longitude, latitude, accuracy: 5, ...coords },
+  };
+};
+
+const sensed = (...args) =>
+  withFix(startSensing(0), report(...args), args[1] * 1000);
+
+const walk = (easts) => {
+  let reading;
+  return easts.map(
+    (east, second) =>
+      (reading = readBanner(
+        layer,
+        sensed(east, second),
+        second * 1000,
+        reading,
+      )).state,
+  );
+};
+
+test("a warning starts at once and ends only when well clear", () => {
+  expect(walk([-300, -270, -300, -340, -350, -300])).toEqual([
+    "inside",
+    "border",
+    "border",
+    "border",
+    "inside",
+    "inside",
+  ]);
+});
+
+test("no history delays a warning, or holds one over 75 m beyond reach", () => {
+  fc.assert(
+    fc.property(fc.array(real(-500, 500), { maxLength: 30 }), (easts) => {
+      walk(easts).forEach((state, i) => {
+        if (Math.abs(easts[i]) < 274) expect(state).toBe("border");
+        if (Math.abs(easts[i]) > 350) expect(state).toBe("inside");
+      });
+    }),
+  );
+});
+
+test("reach grows with speed and age", () => {
+  const driving = sensed(-500, 0, { speed: 25 });
+  expect(readBanner(layer, driving, 8000).state).toBe("inside");
+  expect(readBanner(layer, driving, 10_000).state).toBe("border");
+});
+
+test("a fix over 30 s old is stale, and speaks of its own moment", () => {
+  const sensing = sensed(-500, 0, { speed: 25 });
+  expect(readBanner(layer, sensing, 30_000).state).toBe("border");
+  expect(readBanner(layer, sensing, 30_001)).toMatchObject({
+    state: "stale",
+    verdict: { kind: "inside" },
+  });
+});
+
+test.each([
+  ["older", report(5000, 9)],
+  ["of negative accuracy", report(5000, 11, { accuracy: -1 })],
+  ["off the globe", report(5000, 11, { latitude: 95 })],
+  ["not a number", report(5000, 11, { longitude: NaN })],
+  ["at 0, 0", report(5000, 11, { longitude: 0, latitude: 0 })],
+  ["without a time", report(5000, NaN)],
+])("a fix that is %s is discarded", (_, bad) => {
+  const sensing = sensed(-5000, 10);
+  expect(withFix(sensing, bad, 11_000)).toBe(sensing);
+});
+
+test("missing values are unknown, whichever way the platform marks them", () => {
+  for (const accuracy of [0, null, undefined, NaN])
+    expect(readFix(report(0, 0, { accuracy }), 0).accuracyM).toBe(1000);
+  expect(
+    readFix(report(0, 0, { speed: -1, altitude: 0, altitudeAccuracy: 0 }), 0),
+  ).toMatchObject({ speedMps: null, altitudeM: null });
+});
+
+test("a wrong clock neither keeps a fix live nor shuts out the next", () => {
+  const fromFuture = withFix(startSensing(0), report(-5000, 9999), 0);
+  expect(readBanner(layer, fromFuture, 31_000).state).toBe("stale");
+  const beforeSetBack = sensed(-5000, 3600);
+  expect(readBanner(layer, beforeSetBack, 0).state).toBe("stale");
+  expect(
+    readBanner(layer, withFix(beforeSetBack, report(5000, 1), 1000), 1000)
+      .verdict.areas,
+  ).toEqual(["15"]);
+});
+
+test("after an interruption, only a newer fix is live", () => {
+  const resumed = withInterruption(sensed(-5000, 10), 11_000);
+  expect(
+    readBanner(layer, withFix(resumed, report(-5000, 10), 12_000), 12_000)
+      .state,
+  ).toBe("stale");
+  expect(
+    readBanner(layer, withFix(resumed, report(-5000, 12), 12_000), 12_000)
+      .state,
+  ).toBe("inside");
+});
+
+test("location off hides the last answer, which comes back as stale", () => {
+  const off = withAccess(sensed(-5000, 0), "servicesOff", 1000);
+  expect(readBanner(layer, off, 1000)).toEqual({
+    state: "off",
+    cause: "servicesOff",
+  });
+  expect(readBanner(layer, withAccess(off, "precise", 2000), 2000).state).toBe(
+    "stale",
+  );
+});
+
+test("cues come for a nearing border and a new GHA, not for distance or turning back", () => {
+  let memory = NO_CUES;
+  const due = [-900, -600, -200, -100, -600, -200, 200, 600, 900].map(
+    (east) => {
+      const cue = nextCue(memory, judge(layer, fixedAt(metres(east, 0), 5)));
+      memory = cue.memory;
+      return cue.due;
+    },
+  );
+  expect(due).toEqual([
+    false,
+    false,
+    true,
+    false,
+    false,
+    true,
+    false,
+    true,
+    false,
+  ]);
+});

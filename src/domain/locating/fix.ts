@@ -1,0 +1,57 @@
+import { isOnEarth, type LonLat } from "@/domain/geo/point";
+
+/** A position as a device reports it. Missing values vary by platform. */
+export interface DeviceFix {
+  timestamp: number;
+  coords: {
+    longitude: number;
+    latitude: number;
+    accuracy?: number | null;
+    speed?: number | null;
+    altitude?: number | null;
+    altitudeAccuracy?: number | null;
+  };
+}
+
+export interface Fix {
+  point: LonLat;
+  /** Milliseconds since 1970. */
+  at: number;
+  accuracyM: number;
+  speedMps: number | null;
+  altitudeM: number | null;
+}
+
+export const UNKNOWN_ACCURACY_M = 1000;
+
+const finite = (value?: number | null): number | null =>
+  typeof value === "number" && Number.isFinite(value) ? value : null;
+
+/** Null for a fix that is invalid. iOS marks one with a negative accuracy. */
+export const readFix = (
+  { coords, timestamp }: DeviceFix,
+  now: number,
+): Fix | null => {
+  const lon = finite(coords.longitude);
+  const lat = finite(coords.latitude);
+  const accuracy = coords.accuracy || UNKNOWN_ACCURACY_M;
+  if (lon === null || lat === null || !isOnEarth([lon, lat])) return null;
+  // Receivers without a position report 0, 0.
+  if (lon === 0 && lat === 0) return null;
+  if (accuracy < 0 || accuracy === Infinity || finite(timestamp) === null)
+    return null;
+  const speed = finite(coords.speed);
+  return {
+    point: [lon, lat],
+    // A stamp from the future would stay "live" and shut out later fixes.
+    at: Math.min(timestamp, now),
+    accuracyM: accuracy,
+    speedMps: speed !== null && speed >= 0 ? speed : null,
+    altitudeM:
+      (coords.altitudeAccuracy ?? 0) > 0 ? finite(coords.altitude) : null,
+  };
+};
+
+/** How far from the fix the user may be, once it is `ageS` old. */
+export const uncertaintyM = (fix: Fix, ageS: number): number =>
+  2 * fix.accuracyM + (fix.speedMps ?? 0) * ageS;

@@ -1,0 +1,27 @@
+// Hermes lacks Intl.PluralRules, and i18next would use English plurals for French.
+import "intl-pluralrules";
+import { createInstance } from "i18next";
+import { resources, type Texts } from "@/assets/translations";
+import type { Language, Units } from "@/shared/interfaces/language";
+import type { Voice } from "@/shared/wording/voice";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: Texts };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  resources,
+  lng: "en",
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export const voiceFor = (language: Language, units: Units): Voice => ({
+  t: i18n.getFixedT(language),
+  language,
+  units,
+});

@@ -1,0 +1,20 @@
+import { z } from "zod";
+import { LANGUAGES, UNITS } from "./language";
+
+export const MOST_OFFSET_MIN = 120;
+
+/** Null follows the regulation. */
+const offset = z.int().min(0).max(MOST_OFFSET_MIN).nullable();
+
+export const settingsSchema = z.object({
+  /** Null follows the device. */
+  language: z.enum(LANGUAGES).nullable(),
+  units: z.enum(UNITS),
+  hapticCue: z.boolean(),
+  lightBeforeMin: offset,
+  lightAfterMin: offset,
+  layers: z.object({ wma: z.boolean(), reserves: z.boolean() }),
+  batteryWarned: z.boolean(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;

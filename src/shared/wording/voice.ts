@@ -1,0 +1,9 @@
+import type { TFunction } from "i18next";
+import type { Language, Units } from "@/shared/interfaces/language";
+
+/** How the app speaks to this user. */
+export interface Voice {
+  t: TFunction;
+  language: Language;
+  units: Units;
+}
