@@ -1,0 +1,98 @@
+import { test as base, expect } from "@playwright/test";
+
+export { expect };
+
+export const PLACES = {
+  in14: { latitude: 52.575296, longitude: -100.388192 },
+  in31: { latitude: 49.343787, longitude: -98.42026 },
+  onBorderOf15And20: { latitude: 52.14484, longitude: -99.321837 },
+  on15Side: { latitude: 52.1457, longitude: -99.321837 },
+  in15: { latitude: 52.16, longitude: -99.321837 },
+  in20: { latitude: 52.13, longitude: -99.321837 },
+  atParkEdge: { latitude: 50.683107, longitude: -100.368989 },
+  inPark: { latitude: 50.85, longitude: -100.6 },
+};
+
+const drive = (page, context) => {
+  const map = page.getByTestId("map");
+  const button = (name) => page.getByRole("button", { name, exact: true });
+  const settled = () =>
+    expect
+      .poll(() =>
+        map.evaluate(
+          (element) => element.map.loaded() && !element.map.isMoving(),
+        ),
+      )
+      .toBe(true);
+  const moveTo = (place, accuracy = 5) =>
+    context.setGeolocation({ accuracy, ...place });
+
+  return {
+    map,
+    button,
+    moveTo,
+    headline: page.getByTestId("banner-headline"),
+    detail: page.getByTestId("banner-detail"),
+    sheet: page.getByRole("dialog"),
+    toast: page.getByTestId("toast"),
+    text: (text) => page.getByText(text).filter({ visible: true }),
+    field: (name) =>
+      page.getByLabel(name, { exact: true }).filter({ visible: true }),
+    fact: (name) => page.getByRole("group", { name, exact: true }),
+    row: (name) => page.getByRole("button", { name }),
+
+    async open(place = PLACES.in14, accuracy = 5) {
+      if (place) await moveTo(place, accuracy);
+      await page.goto("/");
+      await page.getByTestId("banner").waitFor();
+    },
+
+    async press(...names) {
+      for (const name of names) await button(name).click();
+    },
+
+    /** What the map has really drawn in a layer. */
+    drawn: (layer) =>
+      map.evaluate((element, id) => {
+        const features = element.map.getLayer(id)
+          ? element.map.queryRenderedFeatures({ layers: [id] })
+          : [];
+        return [
+          ...new Set(
+            features.map(({ properties }) => properties.id ?? properties.text),
+          ),
+        ].sort();
+      }, layer),
+
+    /** Centres the map on a place, and gives that spot on the screen. */
+    async lookAt({ latitude, longitude }, zoom = 12) {
+      await expect
+        .poll(() =>
+          map.evaluate((element) => Boolean(element.map.getLayer("gha-line"))),
+        )
+        .toBe(true);
+      await settled();
+      await map.evaluate((element, view) => void element.map.jumpTo(view), {
+        center: [longitude, latitude],
+        zoom,
+      });
+      await settled();
+      const { width, height } = page.viewportSize();
+      return [width / 2, height / 2];
+    },
+  };
+};
+
+/** Every test also fails on a script error, or on a request to anywhere but the app. */
+export const test = base.extend({
+  app: async ({ page, context, baseURL }, run) => {
+    const faults = [];
+    page.on("pageerror", (error) => faults.push(error.message));
+    page.on("request", (request) => {
+      if (/^https?:/.test(request.url()) && !request.url().startsWith(baseURL))
+        faults.push(request.url());
+    });
+    await run(drive(page, context));
+    expect(faults).toEqual([]);
+  },
+});

@@ -1,0 +1,36 @@
+import "./global.css";
+import { I18nextProvider } from "react-i18next";
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ToastHost } from "@/components/ui/toast";
+import { RootNavigator } from "@/routers/root.navigator";
+import { useBorderCues } from "@/shared/hooks/useBorderCues";
+import { useLanguage } from "@/shared/hooks/useLanguage";
+import { useLaunch } from "@/shared/hooks/useLaunch";
+import { i18n } from "@/shared/instances/i18n.instance";
+
+const Shell = () => {
+  const ready = useLaunch();
+  useLanguage();
+  useBorderCues();
+  return (
+    ready && (
+      <>
+        <RootNavigator />
+        <ToastHost />
+      </>
+    )
+  );
+};
+
+export const App = () => (
+  <GestureHandlerRootView style={{ flex: 1 }}>
+    <SafeAreaProvider>
+      <I18nextProvider i18n={i18n}>
+        <StatusBar style="light" />
+        <Shell />
+      </I18nextProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);

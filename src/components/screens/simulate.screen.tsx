@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { Button } from "@/components/ui/button";
+import { Choice } from "@/components/ui/choice";
+import { Page } from "@/components/ui/page";
+import { Text } from "@/components/ui/text";
+import { CoordinateInputs } from "@/components/widgets/coordinate-inputs";
+import { parseFields, toFields } from "@/domain/coordinates/coordinates";
+import type { LonLat } from "@/domain/geo/point";
+import { frame } from "@/domain/geo/view";
+import type { ScreenProps } from "@/routers/routes";
+import { useVoice } from "@/shared/hooks/useVoice";
+import { moveCamera } from "@/shared/stores/map.store";
+import { simulatePosition, usePosition } from "@/shared/stores/position.store";
+import { formatMargin } from "@/shared/wording/measures";
+
+const STARTING_POINT: LonLat = [-100.388192, 52.575296];
+const ACCURACIES_M = [5, 50, 500];
+
+export const SimulateScreen = ({ navigation }: ScreenProps<"Simulate">) => {
+  const voice = useVoice();
+  const { t } = voice;
+  const simulation = usePosition((state) => state.simulation);
+  const [fields, setFields] = useState(
+    toFields(simulation?.point ?? STARTING_POINT),
+  );
+  const [accuracyM, setAccuracyM] = useState(
+    simulation?.accuracyM ?? ACCURACIES_M[0],
+  );
+  const [tried, setTried] = useState(false);
+
+  const start = (): void => {
+    const { point } = parseFields(fields);
+    if (!point) return setTried(true);
+    simulatePosition({ point, accuracyM });
+    moveCamera(frame([point], 3000));
+    navigation.goBack();
+  };
+
+  const stop = (): void => {
+    simulatePosition(null);
+    navigation.goBack();
+  };
+
+  return (
+    <Page
+      title={t("map.simulate")}
+      footer={
+        <Button tone="main" label={t("map.simulateHere")} onPress={start} />
+      }
+    >
+      <Text>{t("map.simulateHelp")}</Text>
+      <CoordinateInputs
+        value={fields}
+        onChange={setFields}
+        showErrors={tried}
+      />
+      <Choice
+        label={t("banner.sheet.accuracy")}
+        options={ACCURACIES_M}
+        nameOf={(metres) => `±${formatMargin(voice, metres)}`}
+        value={accuracyM}
+        onChange={setAccuracyM}
+      />
+      {simulation && <Button label={t("map.useGps")} onPress={stop} />}
+    </Page>
+  );
+};

@@ -1,0 +1,51 @@
+import { cva, type VariantProps } from "class-variance-authority";
+import { Pressable } from "react-native";
+import { twMerge } from "tailwind-merge";
+import { Text } from "./text";
+
+const pillStyle = cva(
+  "items-center justify-center rounded-sheet px-5 py-2 active:opacity-70",
+  {
+    variants: {
+      tone: {
+        main: "min-h-16 bg-dusk-deep",
+        plain: "min-h-14 bg-pebble",
+        danger: "min-h-14 border border-alarm bg-night",
+      },
+      disabled: { true: "border-rule bg-rule" },
+    },
+  },
+);
+
+interface ButtonProps extends Pick<VariantProps<typeof pillStyle>, "tone"> {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+  className?: string;
+}
+
+export const Button = ({
+  label,
+  onPress,
+  tone = "plain",
+  disabled,
+  className,
+}: ButtonProps) => (
+  <Pressable
+    role="button"
+    disabled={disabled}
+    onPress={onPress}
+    className={twMerge(pillStyle({ tone, disabled }), className)}
+  >
+    <Text
+      kind="heading"
+      className={twMerge(
+        "text-center",
+        tone === "danger" && "text-alarm",
+        disabled && "text-ink-soft",
+      )}
+    >
+      {label}
+    </Text>
+  </Pressable>
+);

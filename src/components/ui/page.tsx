@@ -1,0 +1,102 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  FlatList,
+  type FlatListProps,
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "./icons/icon-button";
+import { Text } from "./text";
+
+const CONTENT = { padding: 16, paddingTop: 8, gap: 12 };
+
+interface PageProps {
+  title: string;
+  /** Sits at the right of the title. */
+  action?: ReactNode;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+  sheet?: ReactNode;
+  children?: ReactNode;
+}
+
+const Frame = ({ title, action, footer, sheet, children }: PageProps) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-night">
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          className="flex-1"
+          style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+        >
+          <View className="flex-row items-center gap-3 px-4 py-2">
+            <IconButton
+              icon="back"
+              label={t("common.back")}
+              onPress={() => navigation.goBack()}
+            />
+            <Text kind="title" role="heading" className="flex-1">
+              {title}
+            </Text>
+            {action}
+          </View>
+          {children}
+          {footer && <View className="gap-2 px-4 py-2">{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+      {sheet}
+    </View>
+  );
+};
+
+export const Page = ({ children, ...frame }: PageProps) => (
+  <Frame {...frame}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={CONTENT}
+    >
+      {children}
+    </ScrollView>
+  </Frame>
+);
+
+interface ListPageProps<T> extends PageProps {
+  items: readonly T[];
+  keyOf: (item: T) => string;
+  renderItem: FlatListProps<T>["renderItem"];
+  /** Shown in place of an empty list. */
+  empty?: string;
+}
+
+/** A page whose children stand above a list of any length. */
+export const ListPage = <T,>({
+  items,
+  keyOf,
+  renderItem,
+  empty,
+  children,
+  ...frame
+}: ListPageProps<T>) => (
+  <Frame {...frame}>
+    <FlatList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={CONTENT}
+      ListHeaderComponent={<View className="gap-3">{children}</View>}
+      ListEmptyComponent={
+        empty ? (
+          <Text className="py-6 text-center text-ink-soft">{empty}</Text>
+        ) : null
+      }
+    />
+  </Frame>
+);

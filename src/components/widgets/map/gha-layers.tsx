@@ -1,0 +1,35 @@
+import { memo } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { MapLayer, MapSource } from "@/components/ui/map/map-parts";
+import { isPlaced } from "@/domain/locating/banner";
+import { areasOf } from "@/shared/instances/layers.instance";
+import { usePosition } from "@/shared/stores/position.store";
+import { SPECS } from "./layer-specs";
+
+/** Marks the GHAs that the banner names: solid only when it is certain. */
+const NamedAreas = () => {
+  const named = usePosition(
+    useShallow(({ reading }) =>
+      isPlaced(reading) ? reading.verdict.areas : [],
+    ),
+  );
+  const certain = usePosition(({ reading }) => reading.state === "inside");
+  return (
+    <>
+      <MapLayer spec={SPECS.certainFill} only={named} hidden={!certain} />
+      <MapLayer spec={SPECS.certainLine} only={named} hidden={!certain} />
+      <MapLayer spec={SPECS.possibleFill} only={named} hidden={certain} />
+      <MapLayer spec={SPECS.possibleLine} only={named} hidden={certain} />
+    </>
+  );
+};
+
+export const GhaLayers = memo(function GhaLayers() {
+  return (
+    <MapSource id="gha" data={areasOf("gha")}>
+      <MapLayer spec={SPECS.ghaFill} />
+      <MapLayer spec={SPECS.ghaLine} />
+      <NamedAreas />
+    </MapSource>
+  );
+});

@@ -1,0 +1,50 @@
+import type { LayerSpec } from "@/components/ui/map/map.types";
+import theme from "@/theme.json";
+
+const { colors } = theme;
+
+const fill = (id: string, colour: string, opacity: number): LayerSpec => ({
+  id,
+  type: "fill",
+  paint: { "fill-color": colour, "fill-opacity": opacity },
+});
+
+const line = (
+  id: string,
+  colour: unknown,
+  width: number,
+  dashes?: number[],
+): LayerSpec => ({
+  id,
+  type: "line",
+  paint: {
+    "line-color": colour,
+    "line-width": width,
+    ...(dashes && { "line-dasharray": dashes }),
+  },
+});
+
+const dot = (id: string, colour: string, radius: number): LayerSpec => ({
+  id,
+  type: "circle",
+  paint: {
+    "circle-color": colour,
+    "circle-radius": radius,
+    "circle-stroke-color": colors.ink,
+    "circle-stroke-width": 2,
+  },
+});
+
+/** Every layer of the map, drawn alike on phones and in browsers. */
+export const SPECS = {
+  ghaFill: fill("gha-fill", colors.dusk, 0.06),
+  ghaLine: line("gha-line", colors.dusk, 1.2),
+  certainFill: fill("certain-fill", colors.dusk, 0.2),
+  certainLine: line("certain-line", colors["dusk-pale"], 2.5),
+  possibleFill: fill("possible-fill", colors.amber, 0.1),
+  possibleLine: line("possible-line", colors.amber, 2.5, [3, 1.5]),
+  accuracy: fill("accuracy", colors.gps, 0.25),
+  liveDot: dot("live-dot", colors.gps, 7),
+  staleDot: dot("stale-dot", colors.night, 6),
+  borderPointer: line("border-pointer", colors.ink, 2, [1, 1.5]),
+};

@@ -1,0 +1,30 @@
+import { Onest_400Regular } from "@expo-google-fonts/onest/400Regular";
+import { Onest_600SemiBold } from "@expo-google-fonts/onest/600SemiBold";
+import { Unbounded_500Medium } from "@expo-google-fonts/unbounded/500Medium";
+import { loadAsync } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useState } from "react";
+import { followPosition } from "@/shared/stores/position.store";
+import { loadSettings } from "@/shared/stores/settings.store";
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Starts the app's work. True once the first screen can draw. */
+export const useLaunch = (): boolean => {
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => followPosition(), []);
+
+  // Neither a missing font nor broken storage may keep the banner from showing.
+  useEffect(() => {
+    void Promise.allSettled([
+      loadAsync({ Onest_400Regular, Onest_600SemiBold, Unbounded_500Medium }),
+      loadSettings(),
+    ]).then(() => {
+      setReady(true);
+      SplashScreen.hide();
+    });
+  }, []);
+
+  return ready;
+};

@@ -1,0 +1,12 @@
+import { useTranslation } from "react-i18next";
+import type { Language } from "@/shared/interfaces/language";
+import { useSettings } from "@/shared/stores/settings.store";
+import type { Voice } from "@/shared/wording/voice";
+import { useMemo } from "react";
+
+export const useVoice = (): Voice => {
+  const { t, i18n } = useTranslation();
+  const language = i18n.language as Language;
+  const units = useSettings((settings) => settings.units);
+  return useMemo(() => ({ t, language, units }), [t, language, units]);
+};

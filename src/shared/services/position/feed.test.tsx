@@ -1,0 +1,115 @@
+import { screen } from "@testing-library/react-native";
+import * as Haptics from "expo-haptics";
+import * as Location from "expo-location";
+import { AccessibilityInfo, Linking, Platform } from "react-native";
+import { updateSettings } from "@/shared/stores/settings.store";
+import {
+  GRANTED,
+  headline,
+  IN_14,
+  IN_15,
+  launch,
+  NEAR_15_20,
+  pass,
+  press,
+} from "../../../../testing/phone";
+
+const DENIED = { status: "denied", granted: false, canAskAgain: true };
+
+test("a fresh install asks once, then watches at GPS accuracy with no distance filter", async () => {
+  const phone = await launch({
+    permission: { ...DENIED, status: "undetermined" },
+  });
+  expect(headline()).toBe("Finding your position");
+  await phone.report(IN_14);
+  expect(headline()).toBe("You are in GHA 14");
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(Location.requestBackgroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(Location.watchPositionAsync.mock.lastCall[0]).toEqual({
+    accuracy: Location.Accuracy.Highest,
+    distanceInterval: 0,
+    timeInterval: 1000,
+    mayShowUserSettingsDialog: false,
+  });
+  expect(phone.watches.size).toBe(1);
+});
+
+test("the watch stops in the background, and the old answer is not live on return", async () => {
+  const phone = await launch();
+  await phone.report(IN_14);
+  await phone.become("background");
+  await pass(15_000);
+  expect(phone.watches.size).toBe(0);
+  await phone.become("active");
+  expect(headline()).toBe("Last seen in GHA 14");
+  await phone.report(IN_15);
+  expect(headline()).toBe("You are in GHA 15");
+});
+
+test("the watch restarts after an error, a refusal and a silence", async () => {
+  const phone = await launch();
+  const [first] = phone.watches;
+  Location.watchPositionAsync.mockRejectedValueOnce(new Error("busy"));
+  first.onError("kCLErrorDomain");
+  await pass(4500);
+  const [second, ...others] = phone.watches;
+  expect([second === first, others]).toEqual([false, []]);
+  await pass(10_500);
+  expect([phone.watches.has(second), phone.watches.size]).toEqual([false, 1]);
+});
+
+test("a tap asks again while it may, then opens Settings, whose change counts on return", async () => {
+  const phone = await launch({
+    permission: DENIED,
+    answer: { ...DENIED, canAskAgain: false },
+  });
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  Linking.openSettings.mockResolvedValue();
+  await press(/Location off/, /Location off/);
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  await phone.become("background");
+  phone.permission = GRANTED;
+  await phone.become("active");
+  await phone.report(IN_14);
+  expect(headline()).toBe("You are in GHA 14");
+});
+
+test("services switched off in mid-use are noticed, and named", async () => {
+  const phone = await launch();
+  await phone.report(IN_14);
+  phone.services = false;
+  await pass(10_500);
+  await press(/Location services are off/);
+  expect(
+    Platform.OS === "android" ? Linking.sendIntent : Linking.openSettings,
+  ).toHaveBeenCalled();
+});
+
+test("approximate permission says how to allow precise", async () => {
+  const details =
+    Platform.OS === "ios"
+      ? { ios: { accuracy: "reduced" } }
+      : { android: { accuracy: "coarse" } };
+  const phone = await launch({ permission: { ...GRANTED, ...details } });
+  await phone.report(IN_15, { accuracy: 2000 });
+  expect(headline()).toBe("Position too rough to tell");
+  expect(screen.getByText(/allow precise location/)).toBeTruthy();
+});
+
+test("a nearing border vibrates and is announced; a new distance does neither", async () => {
+  const phone = await launch();
+  await phone.report(IN_15);
+  jest.clearAllMocks();
+  await phone.report([IN_15[0], 52.155]);
+  await phone.report(NEAR_15_20);
+  await phone.report([IN_15[0], 52.145]);
+  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ["Near border of 15/20"],
+  ]);
+
+  await updateSettings({ hapticCue: false });
+  await phone.report(IN_14);
+  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,50 @@
+import * as Location from "expo-location";
+import { Linking, Platform } from "react-native";
+import type { DeviceSource } from "./source";
+
+/** Android needs both the time and the distance; any distance would silence a still phone. */
+export const GPS_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.Highest,
+  distanceInterval: 0,
+  timeInterval: 1000,
+  // Declining that dialog would reject the watch, though GPS works.
+  mayShowUserSettingsDialog: false,
+};
+
+export const gps: DeviceSource = {
+  async readAccess(mayAsk) {
+    if (!(await Location.hasServicesEnabledAsync())) return "servicesOff";
+    let permission = await Location.getForegroundPermissionsAsync();
+    if (mayAsk && permission.status === "undetermined") {
+      permission = await Location.requestForegroundPermissionsAsync();
+    }
+    if (!permission.granted) return "denied";
+    const approximate =
+      permission.android?.accuracy === "coarse" ||
+      permission.ios?.accuracy === "reduced";
+    return approximate ? "approximate" : "precise";
+  },
+
+  async watch(onFix, onError) {
+    const subscription = await Location.watchPositionAsync(
+      GPS_OPTIONS,
+      onFix,
+      onError,
+    );
+    return () => subscription.remove();
+  },
+
+  async seekAccess(lacking) {
+    if (
+      lacking === "denied" &&
+      (await Location.getForegroundPermissionsAsync()).canAskAgain
+    ) {
+      await Location.requestForegroundPermissionsAsync();
+    } else if (lacking === "servicesOff" && Platform.OS === "android") {
+      await Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS");
+    } else {
+      await Linking.openSettings();
+    }
+    return true;
+  },
+};

@@ -1,0 +1,40 @@
+// expo-location's browser code drops watch errors and never asks for GPS accuracy.
+import type { DeviceSource } from "./source";
+
+/** A dismissed prompt shows only in the watch's error. */
+let dismissed = false;
+let watchId = 0;
+
+const permissionState = async (): Promise<PermissionState> =>
+  (await navigator.permissions.query({ name: "geolocation" })).state;
+
+export const gps: DeviceSource = {
+  async readAccess() {
+    if (!navigator.geolocation) return "servicesOff";
+    const state = await permissionState();
+    return state === "denied" || (state === "prompt" && dismissed)
+      ? "denied"
+      : "precise";
+  },
+
+  // Browsers report only movement, but answer a new watch afresh if it is the only one.
+  async watch(onFix, onError) {
+    navigator.geolocation.clearWatch(watchId);
+    const id = navigator.geolocation.watchPosition(
+      // With maximumAge 0 the position is current, though its own stamp may date from the last move.
+      ({ coords }) => onFix({ coords, timestamp: Date.now() }),
+      (error) => {
+        dismissed = error.code === error.PERMISSION_DENIED;
+        onError();
+      },
+      { enableHighAccuracy: true, maximumAge: 0 },
+    );
+    watchId = id;
+    return () => navigator.geolocation.clearWatch(id);
+  },
+
+  async seekAccess(lacking) {
+    dismissed = false;
+    return lacking === "denied" && (await permissionState()) !== "denied";
+  },
+};

@@ -1,0 +1,19 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+export interface KeyValue {
+  keys(): Promise<readonly string[]>;
+  /** In the order asked for, with null where there is none. */
+  get(keys: string[]): Promise<(string | null)[]>;
+  set(entries: [string, string][]): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+}
+
+export const keyValue: KeyValue = {
+  keys: () => AsyncStorage.getAllKeys(),
+  get: async (keys) => {
+    const found = new Map(await AsyncStorage.multiGet(keys));
+    return keys.map((key) => found.get(key) ?? null);
+  },
+  set: (entries) => AsyncStorage.multiSet(entries),
+  remove: (keys) => AsyncStorage.multiRemove(keys),
+};

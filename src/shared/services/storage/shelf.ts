@@ -1,0 +1,86 @@
+import type { ZodType } from "zod";
+import { slices } from "@/domain/pacing";
+import { keyValue } from "./key-value";
+import { keyOf, keysAtLaunch } from "./ledger";
+
+const FORMAT = 1;
+
+/** At three bytes a character, still under half of the 2 MB that Android can read back. */
+const LONGEST_ROW = 300_000;
+const ROWS_PER_CALL = 200;
+
+export interface Shelved<T> {
+  records: Map<string, T>;
+  /** Ids of rows that are damaged or from a later format. They are left as they are. */
+  unreadable: string[];
+}
+
+/** The stored records of one kind, each under a key of its own. */
+export interface Shelf<T> {
+  kind: string;
+  read(ids: string[]): Promise<Shelved<T>>;
+  readAll(): Promise<Shelved<T>>;
+  write(entries: [id: string, record: T][]): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+/** One bad row fails a whole call on Android, so the rest are then read singly. */
+const readRows = async (keys: string[]): Promise<(string | null)[]> => {
+  try {
+    return await keyValue.get(keys);
+  } catch {
+    return keys.length === 1
+      ? [null]
+      : (await Promise.all(keys.map((key) => readRows([key])))).flat();
+  }
+};
+
+export const createShelf = <T>(kind: string, schema: ZodType<T>): Shelf<T> => {
+  const decode = (row: string | null): T | undefined => {
+    try {
+      const { v, data } = JSON.parse(row ?? "");
+      return v === FORMAT ? schema.parse(data) : undefined;
+    } catch {
+      return undefined;
+    }
+  };
+
+  // Checked on the way in too: what could not be read back is not saved.
+  const encode = ([id, record]: [string, T]): [string, string] => {
+    const row = JSON.stringify({ v: FORMAT, data: schema.parse(record) });
+    if (row.length > LONGEST_ROW)
+      throw new RangeError(`A ${kind} record is too large to store`);
+    return [keyOf(kind, id), row];
+  };
+
+  const read = async (ids: string[]): Promise<Shelved<T>> => {
+    const shelved: Shelved<T> = { records: new Map(), unreadable: [] };
+    for (const slice of slices(ids, ROWS_PER_CALL)) {
+      const rows = await readRows(slice.map((id) => keyOf(kind, id)));
+      rows.map(decode).forEach((record, i) => {
+        if (record === undefined) shelved.unreadable.push(slice[i]);
+        else shelved.records.set(slice[i], record);
+      });
+    }
+    return shelved;
+  };
+
+  return {
+    kind,
+    read,
+    async readAll() {
+      const prefix = keyOf(kind, "");
+      const keys = await keysAtLaunch();
+      return read(
+        keys
+          .filter((key) => key.startsWith(prefix))
+          .map((key) => key.slice(prefix.length)),
+      );
+    },
+    async write(entries) {
+      for (const slice of slices(entries, ROWS_PER_CALL))
+        await keyValue.set(slice.map(encode));
+    },
+    remove: (id) => keyValue.remove([keyOf(kind, id)]),
+  };
+};

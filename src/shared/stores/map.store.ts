@@ -1,0 +1,23 @@
+import { create } from "zustand";
+import { type Bounds, MANITOBA } from "@/domain/geo/point";
+import type { CameraTarget } from "@/domain/geo/view";
+
+interface MapState {
+  /** Where the camera was last sent. */
+  target: CameraTarget;
+  /** What is on screen now. */
+  view: Bounds;
+  /** A line leads from the position to the nearest border. */
+  pointsToBorder: boolean;
+  overlay: "drawing" | "recording" | null;
+}
+
+export const useMapState = create<MapState>(() => ({
+  target: { bounds: MANITOBA },
+  view: MANITOBA,
+  pointsToBorder: false,
+  overlay: null,
+}));
+
+export const moveCamera = (target: CameraTarget): void =>
+  useMapState.setState({ target });

@@ -1,0 +1,34 @@
+import { create } from "zustand";
+import type { Shelf, Shelved } from "@/shared/services/storage/shelf";
+
+interface StorageHealth {
+  unreadable: ReadonlySet<string>;
+  /** The storage as a whole could not be opened. */
+  unavailable: boolean;
+}
+
+export const useStorageHealth = create<StorageHealth>(() => ({
+  unreadable: new Set(),
+  unavailable: false,
+}));
+
+/** Reads some of a shelf's records, or all, and reports what could not be read. */
+export const readAndReport = async <T>(
+  shelf: Shelf<T>,
+  ids?: string[],
+): Promise<Shelved<T>> => {
+  try {
+    const shelved = await (ids ? shelf.read(ids) : shelf.readAll());
+    useStorageHealth.setState(({ unreadable }) => ({
+      unavailable: false,
+      unreadable: new Set([
+        ...unreadable,
+        ...shelved.unreadable.map((id) => `${shelf.kind}/${id}`),
+      ]),
+    }));
+    return shelved;
+  } catch (error) {
+    useStorageHealth.setState({ unavailable: true });
+    throw error;
+  }
+};
