@@ -3,7 +3,12 @@ import type { AreaCollection, LayerKind } from "@/shared/interfaces/area";
 import { at } from "../lib/refusal";
 import { checkTolerance } from "./overlap";
 import { readLayer } from "./read-layer";
+import { readManagementAreas, readTowns } from "./read-places";
 import { readRegulation } from "./read-regulation";
+import { readPhrases, readSeasons, readSpecies } from "./read-seasons";
+
+const idsOf = ({ features }: AreaCollection): string[] =>
+  features.map(({ properties }) => properties.id);
 
 /** Reads and checks a whole data folder. Each key becomes a JSON asset. */
 export const buildAssets = (folder: string): Record<string, object> => {
@@ -18,5 +23,22 @@ export const buildAssets = (folder: string): Record<string, object> => {
     checkTolerance(gha, regulation.layers.gha.toleranceM),
   );
   const wma = layer("wma");
-  return { regulation, gha, wma, reserves: layer("reserves") };
+  const areas = idsOf(gha);
+  const phrases = read("phrases.csv", readPhrases);
+  const species = read("species.csv", (file) => readSpecies(file, areas));
+  return {
+    regulation,
+    gha,
+    wma,
+    reserves: layer("reserves"),
+    phrases,
+    species,
+    seasons: read("seasons.csv", (file) =>
+      readSeasons(file, { areas, species, phrases }),
+    ),
+    "wma-texts": read("wma.csv", (file) =>
+      readManagementAreas(file, idsOf(wma), phrases),
+    ),
+    places: read("places.csv", readTowns),
+  };
 };

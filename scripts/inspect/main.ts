@@ -1,13 +1,21 @@
 import { refuse, runCommand } from "../lib/refusal";
 import { locate } from "./locate";
+import { seasons } from "./seasons";
+import { sun } from "./sun";
 
 const COMMANDS = new Map<
   string,
   (args: string[]) => object[] | Promise<object[]>
->([["locate", locate]]);
+>([
+  ["locate", locate],
+  ["seasons", seasons],
+  ["sun", sun],
+]);
 
 const USAGE = `Usage: npm run -s inspect -- COMMAND
-  locate FILE.csv [--lang fr]   the banner for each row of lat, lon[, accuracy][, t]`;
+  locate FILE.csv [--lang fr]   the banner for each row of lat, lon[, accuracy][, t]
+  seasons GHA DATE              each season row and its status on that date
+  sun LAT LON DATE              sunrise, sunset and legal light`;
 
 void runCommand(async () => {
   const [name, ...args] = process.argv.slice(2);

@@ -1,8 +1,14 @@
+import type { Offsets } from "@/domain/legal-light";
 import { createLocator, type Layer } from "@/domain/locating/locator";
 import type { AreaCollection, LayerKind } from "@/shared/interfaces/area";
 import type { RegulationSet } from "@/shared/interfaces/regulation";
 
 export const regulation: RegulationSet = require("@/assets/generated/regulation.json");
+
+export const lawOffsets: Offsets = {
+  beforeMin: regulation.legalLightBeforeSunriseMin,
+  afterMin: regulation.legalLightAfterSunsetMin,
+};
 
 // Required on first use, so that no layer holds up another's first answer.
 const SOURCES: Record<LayerKind, () => AreaCollection> = {

@@ -1,4 +1,5 @@
 import type { Feature, FeatureCollection, MultiPolygon } from "geojson";
+import type { Bilingual } from "./language";
 
 export interface AreaProperties {
   /** A GHA's number, or the name of a WMA or reserve. */
@@ -10,5 +11,20 @@ export interface AreaProperties {
 export type Area = Feature<MultiPolygon, AreaProperties>;
 export type AreaCollection = FeatureCollection<MultiPolygon, AreaProperties>;
 
-export type LandKind = "wma" | "reserves";
+export const LAND_KINDS = ["wma", "reserves"] as const;
+export type LandKind = (typeof LAND_KINDS)[number];
 export type LayerKind = "gha" | LandKind;
+
+/** Null is "not in this data", which is not the same as "none". */
+export interface ManagementArea {
+  id: string;
+  description: Bilingual | null;
+  hunting: Bilingual | null;
+  vehicles: Bilingual | null;
+  species: Bilingual[];
+}
+
+export interface Town {
+  id: string;
+  point: [lon: number, lat: number];
+}

@@ -18,3 +18,9 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** A typed offset, or null if it is not whole minutes within the limit. */
+export const readOffset = (text: string): number | null =>
+  /^\s*\d+\s*$/.test(text)
+    ? (offset.safeParse(Number(text)).data ?? null)
+    : null;

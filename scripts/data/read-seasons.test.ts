@@ -1,0 +1,97 @@
+import { scratchFile } from "../../testing/scratch";
+import { readPhrases, readSeasons, readSpecies } from "./read-seasons";
+
+const areas = ["5", "6A"];
+const known = {
+  areas,
+  species: readSpecies(
+    scratchFile(
+      "species.csv",
+      "key,en,fr,category,undated_areas\nelk,Elk,Wapiti,bigGame,",
+    ),
+    areas,
+  ),
+  phrases: readPhrases(
+    scratchFile(
+      "phrases.csv",
+      "en,fr,condition\n1 elk,1 wapiti,no\ndraw only,par tirage,Oct 12 to Oct 18",
+    ),
+  ),
+};
+
+const ROW = {
+  category: "bigGame",
+  species: "elk",
+  licence: "draw",
+  weapon: "any",
+  areas: "5 6A",
+  opens: "2026-10-05",
+  closes: "2026-11-29",
+  notes: "1 elk; draw only",
+  source: "gha-table",
+};
+
+const read = (changes = {}) =>
+  readSeasons(
+    scratchFile(
+      "seasons.csv",
+      `${Object.keys(ROW)}\n${Object.values({ ...ROW, ...changes }).map((cell) => `"${cell}"`)}`,
+    ),
+    known,
+  );
+
+test("a row keeps its dates, GHAs and notes, and is marked when only the GHA table has it", () => {
+  expect(read()).toMatchObject([
+    {
+      areas,
+      opens: "2026-10-05",
+      closes: "2026-11-29",
+      notes: ["1 elk", "draw only"],
+      unconfirmed: true,
+    },
+  ]);
+  expect(read({ source: "federal+gha-table" })[0].unconfirmed).toBe(false);
+  expect(known.phrases.map(({ condition }) => condition)).toEqual([
+    null,
+    { from: "10-12", to: "10-18" },
+  ]);
+});
+
+test.each([
+  { opens: "10/5/2026", closes: "11/29/2026" },
+  { opens: "05/10/26", closes: "29/11/26" },
+  { opens: "05.10.2026", closes: "29.11.2026" },
+  { opens: "5-Oct-26", closes: "November 29, 2026" },
+  { opens: "2026/10/05", closes: "2026-11-29 00:00:00" },
+  { species: " Elk ", areas: "05, 6a", notes: "1 Elk;draw only;" },
+])("%j is the same row", (changes) => {
+  expect(read(changes)).toEqual(read());
+});
+
+test.each([
+  [{ areas: "5 37" }, 'unknown GHA "37"'],
+  [{ areas: "" }, "it names no GHA"],
+  [{ species: "bison" }, 'unknown species "bison"'],
+  [{ licence: "senior" }, 'unknown licence "senior"'],
+  [{ closes: "2026-11-31" }, '"2026-11-31" is not a date'],
+  [{ closes: "46355" }, '"46355" is not a date'],
+  [
+    { opens: "05/10/2026", closes: "06/11/2026" },
+    'the date "05/10/2026" could put the day or the month first',
+  ],
+  [{ closes: "2026-01-31" }, "it closes (2026-01-31) before it opens"],
+  [{ closes: "2062-11-29" }, "it lasts over a year"],
+  [{ notes: "2 elk" }, 'missing translation of "2 elk"'],
+])("%j is refused, naming the row", (changes, cause) => {
+  expect(() => read(changes)).toThrow(`row 2: ${cause}`);
+});
+
+test("a species needs its French name", () => {
+  const file = scratchFile(
+    "species.csv",
+    "key,en,fr,category,undated_areas\nelk,Elk,,bigGame,",
+  );
+  expect(() => readSpecies(file, areas)).toThrow(
+    'row 2: missing translation of "Elk"',
+  );
+});

@@ -1,0 +1,33 @@
+import { execFileSync } from "node:child_process";
+
+const inspect = (TZ, ...args) =>
+  execFileSync(
+    process.execPath,
+    ["--import", "tsx", "scripts/inspect/main.ts", ...args],
+    { env: { ...process.env, TZ }, encoding: "utf8" },
+  )
+    .trim()
+    .split("\n")
+    .map((line) => JSON.parse(line));
+
+test.each(["America/Winnipeg", "Pacific/Kiritimati", "Pacific/Pago_Pago"])(
+  "seasons and sun are the same in %s",
+  (zone) => {
+    expect(inspect(zone, "seasons", "31", "2026-11-29")).toContainEqual({
+      species: "white-tailed-deer",
+      licence: "resident",
+      weapon: "any",
+      opens: "2026-11-09",
+      closes: "2026-11-29",
+      status: "open",
+    });
+    expect(inspect(zone, "sun", "49.8951", "-97.1384", "2026-11-14")).toEqual([
+      {
+        sunrise: expect.stringMatching(/^2026-11-14T13:39/),
+        sunset: expect.stringMatching(/^2026-11-14T22:45/),
+        lightStart: "2026-11-14T13:10:00.000Z",
+        lightEnd: "2026-11-14T23:15:00.000Z",
+      },
+    ]);
+  },
+);

@@ -1,0 +1,73 @@
+import { getTimes } from "suncalc";
+import { isDate, MINUTE_MS } from "./calendar";
+import { isOnEarth, type LonLat } from "./geo/point";
+
+/** Instants, in milliseconds. */
+export interface SunDay {
+  sunrise: number;
+  sunset: number;
+}
+
+export interface Offsets {
+  beforeMin: number;
+  afterMin: number;
+}
+
+/** Null for a polar day or night, and for a place or date that does not exist. */
+export const sunDay = (point: LonLat, date: string): SunDay | null => {
+  if (!isOnEarth(point) || !isDate(date)) return null;
+  const [lon, lat] = point;
+  // suncalc takes the solar day nearest to the instant, so it is given local noon.
+  const noon = Date.parse(`${date}T12:00:00Z`) - lon * 4 * MINUTE_MS;
+  const { sunrise, sunset } = getTimes(new Date(noon), lat, lon);
+  return sunrise && sunset
+    ? { sunrise: sunrise.getTime(), sunset: sunset.getTime() }
+    : null;
+};
+
+/** Rounded inward to whole minutes, so that no minute shown is outside the window. */
+export const lightWindow = (
+  { sunrise, sunset }: SunDay,
+  { beforeMin, afterMin }: Offsets,
+): { start: number; end: number } => ({
+  start: (Math.ceil(sunrise / MINUTE_MS) - beforeMin) * MINUTE_MS,
+  end: (Math.floor(sunset / MINUTE_MS) + afterMin) * MINUTE_MS,
+});
+
+export interface SunEvent {
+  /** `early` and `late` are the user's own times, outside legal light. */
+  kind: "early" | "start" | "sunrise" | "sunset" | "end" | "late";
+  at: number;
+  /** Set by the user's offset, not the law's. */
+  edited: boolean;
+}
+
+/** The day in order. The user's offsets can narrow legal light, but never widen it. */
+export const sunEvents = (
+  day: SunDay,
+  law: Offsets,
+  own: Offsets,
+): SunEvent[] => {
+  const [legal, mine] = [lightWindow(day, law), lightWindow(day, own)];
+  const toMinute = (at: number): number =>
+    Math.round(at / MINUTE_MS) * MINUTE_MS;
+  const events: SunEvent[] = [
+    {
+      kind: "start",
+      at: Math.max(legal.start, mine.start),
+      edited: mine.start > legal.start,
+    },
+    { kind: "sunrise", at: toMinute(day.sunrise), edited: false },
+    { kind: "sunset", at: toMinute(day.sunset), edited: false },
+    {
+      kind: "end",
+      at: Math.min(legal.end, mine.end),
+      edited: mine.end < legal.end,
+    },
+  ];
+  if (mine.start < legal.start)
+    events.unshift({ kind: "early", at: mine.start, edited: true });
+  if (mine.end > legal.end)
+    events.push({ kind: "late", at: mine.end, edited: true });
+  return events;
+};
