@@ -23,7 +23,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 }));
 jest.mock("expo-font", () => ({ loadAsync: async () => {} }));
 jest.mock("expo-crypto", () => ({
-  randomUUID: jest.requireActual("node:crypto").randomUUID,
+  getRandomBytes: jest.requireActual("node:crypto").randomBytes,
 }));
 jest.mock("expo-haptics", () => ({
   notificationAsync: jest.fn(async () => {}),

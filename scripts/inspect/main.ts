@@ -1,4 +1,6 @@
 import { refuse, runCommand } from "../lib/refusal";
+import { coordinate } from "./coordinate";
+import { gpx } from "./gpx";
 import { locate } from "./locate";
 import { seasons } from "./seasons";
 import { sun } from "./sun";
@@ -10,12 +12,16 @@ const COMMANDS = new Map<
   ["locate", locate],
   ["seasons", seasons],
   ["sun", sun],
+  ["coordinate", coordinate],
+  ["gpx", gpx],
 ]);
 
 const USAGE = `Usage: npm run -s inspect -- COMMAND
   locate FILE.csv [--lang fr]   the banner for each row of lat, lon[, accuracy][, t]
   seasons GHA DATE              each season row and its status on that date
-  sun LAT LON DATE              sunrise, sunset and legal light`;
+  sun LAT LON DATE              sunrise, sunset and legal light
+  coordinate TEXT…              each text as a latitude and longitude
+  gpx FILE…                     what importing each file would give`;
 
 void runCommand(async () => {
   const [name, ...args] = process.argv.slice(2);

@@ -31,6 +31,7 @@ const en = {
     "Move into the open, away from trees and vehicles. Without a network, the first fix can take a few minutes.",
   denied: "This app may not use your location. Tap to allow it.",
   servicesOff: "Location services are off on this device. Tap to turn them on.",
+  turnOn: "Tap to turn it on.",
   allowInBrowser:
     "Allow location for this page in your browser’s site settings.",
   simulated: "Simulated position",
@@ -94,6 +95,7 @@ const fr: typeof en = {
     "Cette appli n’a pas accès à votre position. Touchez pour l’autoriser.",
   servicesOff:
     "Le service de localisation de l’appareil est désactivé. Touchez pour l’activer.",
+  turnOn: "Touchez pour l’activer.",
   allowInBrowser:
     "Autorisez la localisation pour cette page dans les paramètres du navigateur.",
   simulated: "Position simulée",

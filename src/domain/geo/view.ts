@@ -1,3 +1,4 @@
+import type { Area } from "@/shared/interfaces/area";
 import {
   type Bounds,
   boundsOf,
@@ -25,6 +26,9 @@ export const frame = (points: LonLat[], roomM: number): { bounds: Bounds } => {
     ],
   };
 };
+
+export const frameArea = ({ geometry }: Area): CameraTarget =>
+  frame(geometry.coordinates.flat(2) as LonLat[], 500);
 
 const mercatorY = (lat: number): number =>
   Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE));

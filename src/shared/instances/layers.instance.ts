@@ -1,6 +1,6 @@
 import type { Offsets } from "@/domain/legal-light";
 import { createLocator, type Layer } from "@/domain/locating/locator";
-import type { AreaCollection, LayerKind } from "@/shared/interfaces/area";
+import type { Area, AreaCollection, LayerKind } from "@/shared/interfaces/area";
 import type { RegulationSet } from "@/shared/interfaces/regulation";
 
 export const regulation: RegulationSet = require("@/assets/generated/regulation.json");
@@ -26,3 +26,6 @@ export const layerOf = (kind: LayerKind): Layer =>
     locator: createLocator(areasOf(kind)),
     toleranceM: regulation.layers[kind].toleranceM,
   });
+
+export const findGha = (number: string | null): Area | undefined =>
+  areasOf("gha").features.find(({ properties }) => properties.id === number);

@@ -13,7 +13,9 @@ export type AreaCollection = FeatureCollection<MultiPolygon, AreaProperties>;
 
 export const LAND_KINDS = ["wma", "reserves"] as const;
 export type LandKind = (typeof LAND_KINDS)[number];
-export type LayerKind = "gha" | LandKind;
+
+export const LAYER_KINDS = ["gha", ...LAND_KINDS] as const;
+export type LayerKind = (typeof LAYER_KINDS)[number];
 
 /** Null is "not in this data", which is not the same as "none". */
 export interface ManagementArea {

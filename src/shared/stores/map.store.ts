@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { type Bounds, MANITOBA } from "@/domain/geo/point";
+import { type Bounds, type LonLat, MANITOBA } from "@/domain/geo/point";
 import type { CameraTarget } from "@/domain/geo/view";
 
 interface MapState {
@@ -9,6 +9,10 @@ interface MapState {
   view: Bounds;
   /** A line leads from the position to the nearest border. */
   pointsToBorder: boolean;
+  /** The place that a search led to. */
+  found: { text: string; point: LonLat } | null;
+  /** The species whose GHAs are highlighted. */
+  species: string | null;
   overlay: "drawing" | "recording" | null;
 }
 
@@ -16,6 +20,8 @@ export const useMapState = create<MapState>(() => ({
   target: { bounds: MANITOBA },
   view: MANITOBA,
   pointsToBorder: false,
+  found: null,
+  species: null,
   overlay: null,
 }));
 

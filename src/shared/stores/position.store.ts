@@ -68,11 +68,12 @@ export const followPosition = (): (() => void) => {
 /** Null goes back to the device's GPS. Nothing of the other source is kept. */
 export const simulatePosition = (simulation: Simulation | null): void => {
   if (!HAS_STAND_INS) return;
-  sensing = startSensing(Date.now());
-  usePosition.setState({
-    simulation,
-    reading: { state: "searching", slow: false },
-  });
+  const onlyMoved = simulation && usePosition.getState().simulation;
+  if (!onlyMoved) {
+    sensing = startSensing(Date.now());
+    usePosition.setState({ reading: { state: "searching", slow: false } });
+  }
+  usePosition.setState({ simulation });
   connect();
 };
 

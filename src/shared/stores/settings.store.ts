@@ -1,3 +1,4 @@
+import type { LandKind } from "@/shared/interfaces/area";
 import { settingsSchema } from "@/shared/interfaces/settings";
 import { createKeptValue } from "./kept-value";
 
@@ -14,3 +15,8 @@ export const {
   layers: { wma: false, reserves: false },
   batteryWarned: false,
 });
+
+export const showLayer = (kind: LandKind, shown: boolean): Promise<void> =>
+  updateSettings(({ layers }) => {
+    layers[kind] = shown;
+  });

@@ -42,10 +42,10 @@ export const placeVerdict = ({ t }: Voice, verdict: Verdict): string => {
     : t("banner.border", naming(verdict));
 };
 
-const wayTo = (
+export const wayTo = (
   voice: Voice,
   where: Whereabouts,
-  outline: Outline,
+  outline: Omit<Outline, "id">,
   toleranceM: number,
 ) => ({
   distance: formatDistance(

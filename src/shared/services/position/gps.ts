@@ -1,15 +1,7 @@
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
+import { GPS_OPTIONS } from "./gps-options";
 import type { DeviceSource } from "./source";
-
-/** Android needs both the time and the distance; any distance would silence a still phone. */
-export const GPS_OPTIONS: Location.LocationOptions = {
-  accuracy: Location.Accuracy.Highest,
-  distanceInterval: 0,
-  timeInterval: 1000,
-  // Declining that dialog would reject the watch, though GPS works.
-  mayShowUserSettingsDialog: false,
-};
 
 export const gps: DeviceSource = {
   async readAccess(mayAsk) {

@@ -1,0 +1,93 @@
+const en = {
+  title: "Import GPX",
+  help: "Bring in waypoints and tracks from a GPS or another app. Files can be up to 20 MB.",
+  pick: "Choose a file",
+  reading: "Reading the file",
+  saving: "Saving",
+  waypoints: "Waypoints",
+  tracks: "Tracks",
+  confirm: "Import",
+  done: "Done",
+  seeTracks: "See the tracks",
+  nothing: "This file holds no waypoints or tracks to import.",
+  result: "{{imported}}, {{skipped}}",
+  imported_one: "{{count}} imported",
+  imported_other: "{{count}} imported",
+  skipped_one: "{{count}} skipped",
+  skipped_other: "{{count}} skipped",
+  skippedWaypoints_one:
+    "{{count}} waypoint is left out: its coordinates are invalid.",
+  skippedWaypoints_other:
+    "{{count}} waypoints are left out: their coordinates are invalid.",
+  skippedTrackPoints_one: "{{count}} invalid track point is left out.",
+  skippedTrackPoints_other: "{{count}} invalid track points are left out.",
+  shortened_one: "{{count}} long name or description is shortened.",
+  shortened_other: "{{count}} long names or descriptions are shortened.",
+  routes_one: "{{count}} route is left out: routes cannot be imported.",
+  routes_other: "{{count}} routes are left out: routes cannot be imported.",
+  unnamed: "Waypoint {{number}}",
+  tooMany: "Nothing was imported: the app holds up to {{most}} waypoints.",
+  unreadable: "File could not be read",
+  atLine: "See line {{line}}.",
+  faults: {
+    tooLarge: "it is over 20 MB.",
+    empty: "it is empty.",
+    encoding:
+      "it is not text, or not in the encoding that it declares. Save it as GPX in UTF-8.",
+    notGpx: "it is not a GPX file.",
+    doctype: "it has a DOCTYPE, which GPX does not use.",
+    cutOff: "it is cut off before its end.",
+    malformed: "its XML is malformed, as from a bare & or an unclosed tag.",
+    device: "the device could not open it.",
+  },
+};
+
+const fr: typeof en = {
+  title: "Importer un GPX",
+  help: "Importez les repères et les tracés d’un GPS ou d’une autre appli. Un fichier peut faire jusqu’à 20 Mo.",
+  pick: "Choisir un fichier",
+  reading: "Lecture du fichier",
+  saving: "Enregistrement",
+  waypoints: "Repères",
+  tracks: "Tracés",
+  confirm: "Importer",
+  done: "Terminé",
+  seeTracks: "Voir les tracés",
+  nothing: "Ce fichier ne contient ni repère ni tracé à importer.",
+  result: "{{imported}}, {{skipped}}",
+  imported_one: "{{count}} importé",
+  imported_other: "{{count}} importés",
+  skipped_one: "{{count}} ignoré",
+  skipped_other: "{{count}} ignorés",
+  skippedWaypoints_one:
+    "{{count}} repère est ignoré\u00a0: ses coordonnées sont invalides.",
+  skippedWaypoints_other:
+    "{{count}} repères sont ignorés\u00a0: leurs coordonnées sont invalides.",
+  skippedTrackPoints_one: "{{count}} point de tracé invalide est ignoré.",
+  skippedTrackPoints_other: "{{count}} points de tracé invalides sont ignorés.",
+  shortened_one: "{{count}} texte trop long est raccourci.",
+  shortened_other: "{{count}} textes trop longs sont raccourcis.",
+  routes_one:
+    "{{count}} itinéraire est ignoré\u00a0: les itinéraires ne s’importent pas.",
+  routes_other:
+    "{{count}} itinéraires sont ignorés\u00a0: les itinéraires ne s’importent pas.",
+  unnamed: "Repère {{number}}",
+  tooMany:
+    "Rien n’a été importé\u00a0: l’appli garde au plus {{most}} repères.",
+  unreadable: "Impossible de lire le fichier",
+  atLine: "Voyez la ligne {{line}}.",
+  faults: {
+    tooLarge: "il dépasse 20 Mo.",
+    empty: "il est vide.",
+    encoding:
+      "ce n’est pas du texte, ou son encodage n’est pas celui qu’il déclare. Enregistrez-le en GPX, en UTF-8.",
+    notGpx: "ce n’est pas un fichier GPX.",
+    doctype: "il contient un DOCTYPE, que le format GPX n’utilise pas.",
+    cutOff: "il est tronqué.",
+    malformed:
+      "son XML est mal formé, par exemple à cause d’un & isolé ou d’une balise non fermée.",
+    device: "l’appareil n’a pas pu l’ouvrir.",
+  },
+};
+
+export const gpx = { en, fr };

@@ -1,0 +1,20 @@
+const en = {
+  title: "Turn In Poachers",
+  number: "Number",
+  yourPosition: "Your position, to give on the call",
+  unknown: "No current position",
+  call: "Call now",
+  cannotCall: "This device cannot make calls. Dial {{number}} from a phone.",
+};
+
+const fr: typeof en = {
+  title: "Dénoncer un braconnier",
+  number: "Numéro",
+  yourPosition: "Votre position, à donner pendant l’appel",
+  unknown: "Aucune position actuelle",
+  call: "Appeler",
+  cannotCall:
+    "Cet appareil ne peut pas faire d’appel. Composez le {{number}} sur un téléphone.",
+};
+
+export const tip = { en, fr };

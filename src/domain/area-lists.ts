@@ -1,0 +1,32 @@
+import type { AreaLists } from "@/shared/interfaces/area-lists";
+
+const MOST_RECENT = 20;
+
+export const withView = (
+  lists: AreaLists,
+  areaId: string,
+  viewedAt: string,
+): AreaLists => ({
+  ...lists,
+  recent: [
+    { areaId, viewedAt },
+    ...lists.recent.filter((view) => view.areaId !== areaId),
+  ].slice(0, MOST_RECENT),
+});
+
+export const withFavouriteToggled = (
+  lists: AreaLists,
+  areaId: string,
+  addedAt: string,
+): AreaLists => {
+  const others = lists.favourites.filter(
+    (favourite) => favourite.areaId !== areaId,
+  );
+  return {
+    ...lists,
+    favourites:
+      others.length < lists.favourites.length
+        ? others
+        : [{ areaId, addedAt }, ...others],
+  };
+};

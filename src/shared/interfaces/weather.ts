@@ -1,0 +1,14 @@
+export interface Weather {
+  tempC: number;
+  windSpeedKmh: number;
+  /** Where the wind comes from. */
+  windDirDeg: number;
+  conditions: "clear" | "cloudy" | "rain" | "snow" | "fog";
+  observedAt: string;
+}
+
+export type GetWeather = (
+  lat: number,
+  lon: number,
+  signal: AbortSignal,
+) => Promise<Weather>;

@@ -1,0 +1,24 @@
+import { withFavouriteToggled, withView } from "@/domain/area-lists";
+import { areaListsSchema } from "@/shared/interfaces/area-lists";
+import { createKeptValue } from "./kept-value";
+
+const { useStore, load, update } = createKeptValue(
+  "area-lists",
+  areaListsSchema,
+  { favourites: [], recent: [] },
+);
+
+export { useStore as useAreaLists, load as loadAreaLists };
+
+export const noteAreaViewed = (area: string): Promise<void> =>
+  update((lists) =>
+    Object.assign(lists, withView(lists, area, new Date().toISOString())),
+  );
+
+export const toggleFavourite = (area: string): Promise<void> =>
+  update((lists) =>
+    Object.assign(
+      lists,
+      withFavouriteToggled(lists, area, new Date().toISOString()),
+    ),
+  );

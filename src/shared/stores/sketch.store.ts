@@ -1,0 +1,43 @@
+import { create } from "zustand";
+import { fitsOneDrawing } from "@/domain/drawing";
+import { KEPT_PHOTO } from "@/domain/waypoints/form";
+import type { Stroke } from "@/shared/interfaces/drawing";
+import type { Waypoint } from "@/shared/interfaces/waypoint";
+import { useMapState } from "./map.store";
+import { saveWaypoint } from "./waypoints.store";
+
+interface SketchState {
+  /** Drawn, but not yet saved to a waypoint. */
+  strokes: Stroke[];
+  /** A finger moves the map instead of drawing. */
+  panning: boolean;
+}
+
+const BLANK: SketchState = { strokes: [], panning: false };
+
+export const useSketch = create<SketchState>(() => BLANK);
+
+/** False if the drawing is full. */
+export const addStroke = (stroke: Stroke): boolean => {
+  const strokes = [...useSketch.getState().strokes, stroke];
+  const fits = fitsOneDrawing(strokes);
+  if (fits) useSketch.setState({ strokes });
+  return fits;
+};
+
+export const undoStroke = (): void =>
+  useSketch.setState(({ strokes }) => ({ strokes: strokes.slice(0, -1) }));
+
+export const endSketch = (): void => {
+  useSketch.setState(BLANK);
+  useMapState.setState({ overlay: null });
+};
+
+export const saveSketchTo = async (waypoint: Waypoint): Promise<void> => {
+  await saveWaypoint(
+    { ...waypoint, updatedAt: new Date().toISOString() },
+    KEPT_PHOTO,
+    useSketch.getState().strokes,
+  );
+  endSketch();
+};

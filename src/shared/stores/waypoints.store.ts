@@ -1,0 +1,139 @@
+import { newId } from "@/shared/services/ids";
+import pLimit from "p-limit";
+import { create } from "zustand";
+import { fitsOneDrawing } from "@/domain/drawing";
+import { once } from "@/domain/pacing";
+import { KEPT_PHOTO } from "@/domain/waypoints/form";
+import {
+  type Drawing,
+  drawingSchema,
+  type Stroke,
+} from "@/shared/interfaces/drawing";
+import { type Waypoint, waypointSchema } from "@/shared/interfaces/waypoint";
+import { photoFiles } from "@/shared/services/photos/photo-files";
+import { createShelf } from "@/shared/services/storage/shelf";
+import { readAndReport } from "./storage-health.store";
+
+export const waypointShelf = createShelf("waypoint", waypointSchema);
+const drawingShelf = createShelf("drawing", drawingSchema);
+
+interface WaypointsState {
+  loaded: boolean;
+  waypoints: ReadonlyMap<string, Waypoint>;
+  drawings: ReadonlyMap<string, Drawing>;
+}
+
+/** Changes only after the storage has. */
+export const useWaypoints = create<WaypointsState>(() => ({
+  loaded: false,
+  waypoints: new Map(),
+  drawings: new Map(),
+}));
+
+export class DrawingTooLarge extends Error {}
+
+type Attachments = Pick<Waypoint, "photoPath" | "drawingId">;
+
+/** What cannot be removed now goes at the next launch. A drawing that could not be read stays. */
+const release = async (
+  { photoPath, drawingId }: Attachments,
+  kept: Attachments = {},
+): Promise<void> => {
+  if (photoPath && photoPath !== kept.photoPath)
+    await photoFiles.remove(photoPath).catch(() => {});
+  if (
+    drawingId &&
+    drawingId !== kept.drawingId &&
+    useWaypoints.getState().drawings.has(drawingId)
+  ) {
+    await drawingShelf.remove(drawingId).catch(() => {});
+  }
+};
+
+export const loadWaypoints = once(async (): Promise<void> => {
+  const { records: waypoints, unreadable } = await readAndReport(waypointShelf);
+  const { records: drawings } = await readAndReport(drawingShelf);
+  useWaypoints.setState({ loaded: true, waypoints, drawings });
+  // An unreadable waypoint may own any photo or drawing.
+  if (unreadable.length > 0) return;
+  const owned = new Set(
+    [...waypoints.values()].flatMap(({ photoPath, drawingId }) => [
+      photoPath,
+      drawingId,
+    ]),
+  );
+  for (const photoPath of await photoFiles.names().catch(() => [])) {
+    if (!owned.has(photoPath)) await release({ photoPath });
+  }
+  for (const drawingId of drawings.keys())
+    if (!owned.has(drawingId)) await release({ drawingId });
+});
+
+const inTurn = pLimit(1);
+
+const change = (
+  work: (state: WaypointsState) => Promise<void>,
+): Promise<void> =>
+  inTurn(async () => {
+    await loadWaypoints();
+    await work(useWaypoints.getState());
+  });
+
+export const rememberWaypoints = (saved: Waypoint[]): void =>
+  useWaypoints.setState((state) => {
+    const waypoints = new Map(state.waypoints);
+    for (const waypoint of saved) waypoints.set(waypoint.id, waypoint);
+    return { waypoints };
+  });
+
+/**
+ * `photo` is as in the editor's form, and `strokes` are added to the
+ * waypoint's drawing. New files are written first and old ones removed last,
+ * so that a failure at any step leaves the waypoint as it was.
+ */
+export const saveWaypoint = (
+  edited: Waypoint,
+  photo: string | null,
+  strokes: Stroke[] = [],
+): Promise<void> =>
+  change(async ({ waypoints, drawings }) => {
+    const before: Attachments = waypoints.get(edited.id) ?? {};
+    const next = {
+      ...edited,
+      photoPath: photo ? before.photoPath : undefined,
+      drawingId: before.drawingId,
+    };
+    if (strokes.length > 0) {
+      const drawing = {
+        id: newId(),
+        strokes: [
+          ...(drawings.get(before.drawingId ?? "")?.strokes ?? []),
+          ...strokes,
+        ],
+      };
+      if (!fitsOneDrawing(drawing.strokes)) throw new DrawingTooLarge();
+      await drawingShelf.write([[drawing.id, drawing]]);
+      useWaypoints.setState({
+        drawings: new Map(drawings).set(drawing.id, drawing),
+      });
+      next.drawingId = drawing.id;
+    }
+    if (photo && photo !== KEPT_PHOTO) {
+      next.photoPath = `${newId()}.jpg`;
+      await photoFiles.keep(photo, next.photoPath);
+    }
+    await waypointShelf.write([[next.id, next]]);
+    rememberWaypoints([next]);
+    await release(before, next);
+  });
+
+export const deleteWaypoint = (id: string): Promise<void> =>
+  change(async ({ waypoints }) => {
+    await waypointShelf.remove(id);
+    await release(waypoints.get(id) ?? {});
+    useWaypoints.setState((state) => {
+      const remaining = new Map(state.waypoints);
+      remaining.delete(id);
+      return { waypoints: remaining };
+    });
+  });
