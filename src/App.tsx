@@ -8,10 +8,12 @@ import { RootNavigator } from "@/routers/root.navigator";
 import { useBorderCues } from "@/shared/hooks/useBorderCues";
 import { useLanguage } from "@/shared/hooks/useLanguage";
 import { useLaunch } from "@/shared/hooks/useLaunch";
+import { useUserData } from "@/shared/hooks/useUserData";
 import { i18n } from "@/shared/instances/i18n.instance";
 
 const Shell = () => {
   const ready = useLaunch();
+  useUserData();
   useLanguage();
   useBorderCues();
   return (

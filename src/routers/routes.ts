@@ -1,8 +1,33 @@
-import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+import type { Draft } from "@/shared/stores/draft.store";
+
+/** Without a waypoint, the current position. */
+type AtPlace = { waypointId?: string } | undefined;
 
 export type Routes = {
   Map: undefined;
   Simulate: undefined;
+  Menu: undefined;
+  Settings: undefined;
+  Area: { area: string };
+  Summary: undefined;
+  Wma: { id: string };
+  Sun: AtPlace;
+  Weather: AtPlace;
+  Waypoints: undefined;
+  WaypointPicker: { purpose: "Sun" | "Weather" | "drawing" };
+  Waypoint: { id: string };
+  Editor: Draft;
+  Import: undefined;
+  Tracks: undefined;
+  Pro: undefined;
+  GhaSearch: undefined;
+  MapSearch: undefined;
+  Species: undefined;
+  AreaLists: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
@@ -10,9 +35,4 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Name
 >;
 
-declare global {
-  namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how React Navigation takes its types
-    interface RootParamList extends Routes {}
-  }
-}
+export type Navigation = NativeStackNavigationProp<Routes>;

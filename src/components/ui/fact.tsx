@@ -6,13 +6,16 @@ interface FactProps {
   /** With none, nothing is drawn. */
   value?: string;
   note?: string;
+  large?: boolean;
 }
 
-export const Fact = ({ label, value, note }: FactProps) =>
+export const Fact = ({ label, value, note, large }: FactProps) =>
   value ? (
     <View role="group" aria-label={label} className="shrink">
       <Text kind="quiet">{label}</Text>
-      <Text selectable>{value}</Text>
+      <Text selectable className={large ? "font-strong text-xl" : ""}>
+        {value}
+      </Text>
       {note ? <Text kind="quiet">{note}</Text> : null}
     </View>
   ) : null;

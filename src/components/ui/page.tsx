@@ -41,7 +41,12 @@ const Frame = ({ title, action, footer, sheet, children }: PageProps) => {
               label={t("common.back")}
               onPress={() => navigation.goBack()}
             />
-            <Text kind="title" role="heading" className="flex-1">
+            <Text
+              kind="title"
+              role="heading"
+              numberOfLines={4}
+              className="flex-1"
+            >
               {title}
             </Text>
             {action}

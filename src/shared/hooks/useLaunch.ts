@@ -4,6 +4,7 @@ import { Unbounded_500Medium } from "@expo-google-fonts/unbounded/500Medium";
 import { loadAsync } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
+import { followLands } from "@/shared/stores/lands.store";
 import { followPosition } from "@/shared/stores/position.store";
 import { loadSettings } from "@/shared/stores/settings.store";
 
@@ -13,6 +14,7 @@ void SplashScreen.preventAutoHideAsync();
 export const useLaunch = (): boolean => {
   const [ready, setReady] = useState(false);
 
+  useEffect(() => followLands(), []);
   useEffect(() => followPosition(), []);
 
   // Neither a missing font nor broken storage may keep the banner from showing.

@@ -1,7 +1,4 @@
 import { useNetworkState } from "expo-network";
+import { isOnline } from "@/shared/services/network";
 
-/** Offline only when the device says so outright: at first it says nothing. */
-export const useOnline = (): boolean => {
-  const { isConnected, isInternetReachable } = useNetworkState();
-  return isConnected !== false && isInternetReachable !== false;
-};
+export const useOnline = (): boolean => isOnline(useNetworkState());

@@ -7,6 +7,7 @@ import CircleQuestion from "lucide-react-native/icons/circle-question-mark";
 import CircleSlash from "lucide-react-native/icons/circle-slash";
 import Clock from "lucide-react-native/icons/clock";
 import CloudSun from "lucide-react-native/icons/cloud-sun";
+import Crosshair from "lucide-react-native/icons/crosshair";
 import Info from "lucide-react-native/icons/info";
 import Joystick from "lucide-react-native/icons/joystick";
 import Layers from "lucide-react-native/icons/layers";
@@ -14,15 +15,14 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Lock from "lucide-react-native/icons/lock";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import Menu from "lucide-react-native/icons/menu";
-import Minus from "lucide-react-native/icons/minus";
 import Move from "lucide-react-native/icons/move";
 import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
-import Plus from "lucide-react-native/icons/plus";
 import Satellite from "lucide-react-native/icons/satellite";
 import Search from "lucide-react-native/icons/search";
 import Star from "lucide-react-native/icons/star";
 import Sunrise from "lucide-react-native/icons/sunrise";
+import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Undo from "lucide-react-native/icons/undo-2";
 import X from "lucide-react-native/icons/x";
@@ -40,8 +40,8 @@ const GLYPHS = {
   phone: Phone,
   locate: LocateFixed,
   joystick: Joystick,
-  plus: Plus,
-  minus: Minus,
+  crosshair: Crosshair,
+  trash: Trash,
   search: Search,
   star: Star,
   lock: Lock,

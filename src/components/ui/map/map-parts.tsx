@@ -57,7 +57,11 @@ export const MapLayer = ({ spec, only, hidden }: MapLayerProps) => {
 /** Views, as Mapbox's own text needs glyphs from the network. */
 export const MapLabels = ({ labels }: MapLabelsProps) =>
   labels.map(({ text, point }) => (
-    <MarkerView key={text} coordinate={point} pointerEvents="none">
+    <MarkerView
+      key={`${text} ${point}`}
+      coordinate={point}
+      pointerEvents="none"
+    >
       <Text kind="heading" className="text-dusk-pale">
         {text}
       </Text>

@@ -10,6 +10,7 @@ import { usePosition } from "@/shared/stores/position.store";
 import { detail, headline } from "@/shared/wording/banner";
 import theme from "@/theme.json";
 import { askForLocation } from "./ask-for-location";
+import { LandLines } from "./land-lines";
 
 const LOOKS: Record<
   Reading["state"],
@@ -56,6 +57,7 @@ export const LocationBanner = ({ onOpen }: LocationBannerProps) => {
           <Text kind="quiet" testID="banner-detail">
             {detail(voice, reading, regulation.layers.gha.toleranceM)}
           </Text>
+          <LandLines />
           {simulation && (
             <Chip
               icon="joystick"

@@ -8,13 +8,16 @@ import { Text } from "@/components/ui/text";
 import { toast } from "@/components/ui/toast";
 import { frame } from "@/domain/geo/view";
 import { isPlaced, type PlacedReading } from "@/domain/locating/banner";
+import type { AreaRef } from "@/domain/locating/tap";
 import { useVoice } from "@/shared/hooks/useVoice";
 import { layerOf, regulation } from "@/shared/instances/layers.instance";
 import { copyText } from "@/shared/services/clipboard";
+import { useLands } from "@/shared/stores/lands.store";
 import { useMapState } from "@/shared/stores/map.store";
 import { usePosition } from "@/shared/stores/position.store";
 import { areaLines, detail, headline } from "@/shared/wording/banner";
 import { formatDate } from "@/shared/wording/dates";
+import { landLine } from "@/shared/wording/lands";
 import {
   formatAge,
   formatCoordinates,
@@ -24,7 +27,7 @@ import { CueToggle } from "../cue-toggle";
 import { askForLocation } from "./ask-for-location";
 
 interface PositionSheetProps {
-  onOpenArea: (area: string) => void;
+  onOpenArea: (area: AreaRef) => void;
   onClose: () => void;
 }
 
@@ -36,6 +39,7 @@ const PositionFacts = ({
   const voice = useVoice();
   const { t } = voice;
   const { fix, verdict } = reading;
+  const lands = useLands((state) => state.nearby);
   const coordinates = formatCoordinates(fix.point);
 
   const copy = async (): Promise<void> =>
@@ -61,7 +65,14 @@ const PositionFacts = ({
           key={area}
           title={t("common.gha", { area })}
           detail={text}
-          onPress={() => onOpenArea(area)}
+          onPress={() => onOpenArea({ kind: "gha", id: area })}
+        />
+      ))}
+      {lands.map((land) => (
+        <Row
+          key={land.kind + land.id}
+          title={landLine(voice, land)}
+          onPress={() => onOpenArea(land)}
         />
       ))}
       <Button label={t("banner.sheet.showBorder")} onPress={showBorder} />

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { MapLayer, MapSource } from "@/components/ui/map/map-parts";
 import { isPlaced } from "@/domain/locating/banner";
+import { useOpenings } from "@/shared/hooks/useOpenings";
 import { areasOf } from "@/shared/instances/layers.instance";
 import { usePosition } from "@/shared/stores/position.store";
 import { SPECS } from "./layer-specs";
@@ -24,11 +25,30 @@ const NamedAreas = () => {
   );
 };
 
+const NONE: string[] = [];
+
+const SpeciesAreas = () => {
+  const {
+    open = NONE,
+    conditional = NONE,
+    undated = NONE,
+  } = useOpenings() ?? {};
+  return (
+    <>
+      <MapLayer spec={SPECS.openFill} only={open} />
+      <MapLayer spec={SPECS.conditionalFill} only={conditional} />
+      <MapLayer spec={SPECS.conditionalLine} only={conditional} />
+      <MapLayer spec={SPECS.undatedFill} only={undated} />
+    </>
+  );
+};
+
 export const GhaLayers = memo(function GhaLayers() {
   return (
     <MapSource id="gha" data={areasOf("gha")}>
       <MapLayer spec={SPECS.ghaFill} />
       <MapLayer spec={SPECS.ghaLine} />
+      <SpeciesAreas />
       <NamedAreas />
     </MapSource>
   );

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Icon } from "@/components/ui/icons/icon";
 import { MapCanvas } from "@/components/ui/map/map-canvas";
 import type { MapCanvasProps } from "@/components/ui/map/map.types";
 import { Notice } from "@/components/ui/notice";
@@ -9,13 +10,20 @@ import { useFollowingCamera } from "@/shared/hooks/useFollowingCamera";
 import { useOnline } from "@/shared/hooks/useOnline";
 import { useMapState } from "@/shared/stores/map.store";
 import { GhaLayers } from "./gha-layers";
-import { GhaNumbers } from "./gha-numbers";
+import { LandLayers } from "./land-layers";
+import { PlaceLabels } from "./place-labels";
 import { PositionLayers } from "./position-layers";
+import { TrackLayers } from "./track-layers";
+import { WaypointLayers } from "./waypoint-layers";
 
 // One element for good, so that a moving camera renders none of it again.
 const LAYERS = [
   <GhaLayers key="gha" />,
-  <GhaNumbers key="numbers" />,
+  <LandLayers key="wma" kind="wma" />,
+  <LandLayers key="reserves" kind="reserves" />,
+  <TrackLayers key="tracks" />,
+  <WaypointLayers key="waypoints" />,
+  <PlaceLabels key="labels" />,
   <PositionLayers key="position" />,
 ];
 
@@ -45,6 +53,12 @@ export const HuntingMap = memo(function HuntingMap(props: HuntingMapProps) {
         >
           {LAYERS}
         </MapCanvas>
+        <View
+          pointerEvents="none"
+          className="absolute inset-0 items-center justify-center"
+        >
+          <Icon name="crosshair" colour="ink-faint" size={32} />
+        </View>
       </ErrorBoundary>
     </View>
   );

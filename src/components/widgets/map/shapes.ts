@@ -1,4 +1,6 @@
 import type { FeatureCollection, Geometry } from "geojson";
+import type { LonLat } from "@/domain/geo/point";
+import type { Stroke } from "@/shared/interfaces/drawing";
 
 /** Shapes for a map source, each with the id that its layers pick it by. */
 export const shapes = (
@@ -11,3 +13,28 @@ export const shapes = (
     geometry,
   })),
 });
+
+/** A stroke's id is its colour. */
+export const strokeShapes = (strokes: Stroke[]): FeatureCollection =>
+  shapes(
+    strokes.map(({ color, points }) => [
+      color,
+      { type: "LineString", coordinates: points },
+    ]),
+  );
+
+/** Each segment as a line of its own, and a dot where it starts. */
+export const trackShapes = (lines: LonLat[][]): FeatureCollection =>
+  shapes([
+    [
+      "line",
+      {
+        type: "MultiLineString",
+        coordinates: lines.filter((line) => line.length > 1),
+      },
+    ],
+    [
+      "start",
+      { type: "MultiPoint", coordinates: lines.map(([start]) => start) },
+    ],
+  ]);

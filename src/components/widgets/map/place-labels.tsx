@@ -8,8 +8,8 @@ import { useMapState } from "@/shared/stores/map.store";
 
 const SETTLE_MS = 150;
 
-/** Numbers every GHA in view, once the camera has come to rest. */
-export const GhaNumbers = () => {
+/** Numbers every GHA in view, once the camera has come to rest, and names what a search found. */
+export const PlaceLabels = () => {
   const [labels, setLabels] = useState<MapLabelsProps["labels"]>([]);
 
   useEffect(() => {
@@ -33,5 +33,6 @@ export const GhaNumbers = () => {
     };
   }, []);
 
-  return <MapLabels labels={labels} />;
+  const found = useMapState((state) => state.found);
+  return <MapLabels labels={found ? [found, ...labels] : labels} />;
 };

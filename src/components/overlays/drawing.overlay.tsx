@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Glass } from "@/components/ui/glass";
+import { IconButton } from "@/components/ui/icons/icon-button";
+import { SketchPad } from "@/components/ui/sketch-pad";
+import { Text } from "@/components/ui/text";
+import { toast } from "@/components/ui/toast";
+import { type Pixel, toStroke } from "@/domain/drawing";
+import { useMapState } from "@/shared/stores/map.store";
+import {
+  addStroke,
+  endSketch,
+  undoStroke,
+  useSketch,
+} from "@/shared/stores/sketch.store";
+import theme from "@/theme.json";
+
+/** Lies over the map and under its controls. */
+export const DrawingSurface = () => {
+  const { t } = useTranslation();
+  const panning = useSketch((sketch) => sketch.panning);
+  const keep = (path: Pixel[], size: Pixel): void => {
+    const stroke = toStroke(
+      path,
+      size,
+      useMapState.getState().view,
+      theme.colors.blaze,
+    );
+    if (stroke && !addStroke(stroke)) toast(t("pro.draw.tooLarge"), "error");
+  };
+  return !panning && <SketchPad colour={theme.colors.blaze} onStroke={keep} />;
+};
+
+interface DrawingOverlayProps {
+  onSave: () => void;
+  onDiscard: () => void;
+}
+
+export const DrawingOverlay = ({ onSave, onDiscard }: DrawingOverlayProps) => {
+  const { t } = useTranslation();
+  const { strokes, panning } = useSketch();
+  const blank = strokes.length === 0;
+  return (
+    <Glass className="gap-2 p-3">
+      <Text kind="quiet">
+        {t(panning ? "pro.draw.moving" : "pro.draw.help")}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <IconButton
+          icon="close"
+          label={t("common.cancel")}
+          onPress={blank ? endSketch : onDiscard}
+        />
+        <IconButton
+          icon="undo"
+          label={t("pro.draw.undo")}
+          disabled={blank}
+          onPress={undoStroke}
+        />
+        <IconButton
+          icon={panning ? "pencil" : "move"}
+          label={t(panning ? "pro.draw.pen" : "pro.draw.move")}
+          onPress={() => useSketch.setState({ panning: !panning })}
+        />
+        <Button
+          tone="main"
+          className="min-h-12 grow px-3"
+          label={t("common.save")}
+          disabled={blank}
+          onPress={onSave}
+        />
+      </View>
+    </Glass>
+  );
+};

@@ -1,0 +1,74 @@
+import { useDeferredValue, useMemo, useState } from "react";
+import { Field } from "@/components/ui/field";
+import { ListPage } from "@/components/ui/page";
+import { Row } from "@/components/ui/row";
+import { toastSaveFailure } from "@/components/widgets/save-failure";
+import { frame, frameArea } from "@/domain/geo/view";
+import type { ScreenProps } from "@/routers/routes";
+import { useVoice } from "@/shared/hooks/useVoice";
+import { areasOf } from "@/shared/instances/layers.instance";
+import { towns } from "@/shared/instances/tables.instance";
+import { LAYER_KINDS } from "@/shared/interfaces/area";
+import { useMapState } from "@/shared/stores/map.store";
+import { showLayer } from "@/shared/stores/settings.store";
+import { useWaypoints } from "@/shared/stores/waypoints.store";
+import {
+  buildSearchIndex,
+  type SearchEntry,
+  searchMap,
+} from "@/shared/wording/map-search";
+
+export const MapSearchScreen = ({ navigation }: ScreenProps<"MapSearch">) => {
+  const voice = useVoice();
+  const { t } = voice;
+  const waypoints = useWaypoints((state) => state.waypoints);
+  const [typed, setTyped] = useState("");
+  const query = useDeferredValue(typed);
+  const index = useMemo(
+    () =>
+      buildSearchIndex(
+        voice,
+        LAYER_KINDS.map((kind) => [kind, areasOf(kind)]),
+        towns(),
+        [...waypoints.values()],
+      ),
+    [voice, waypoints],
+  );
+  const found = useMemo(() => searchMap(index, query), [index, query]);
+
+  const show = ({ kind, name, point, area }: SearchEntry): void => {
+    if (kind === "wma" || kind === "reserves")
+      showLayer(kind, true).catch(toastSaveFailure);
+    useMapState.setState({
+      target: area
+        ? frameArea(area)
+        : frame([point], kind === "town" ? 10_000 : 1000),
+      found: kind === "gha" ? null : { text: name, point },
+    });
+    navigation.popToTop();
+  };
+
+  return (
+    <ListPage
+      title={t("pro.tools.mapSearch")}
+      items={found}
+      keyOf={({ kind, id }) => kind + id}
+      empty={query.trim() ? t("pro.noMatch") : undefined}
+      renderItem={({ item }) => (
+        <Row
+          title={item.name}
+          detail={t(`lands.kind.${item.kind}`)}
+          onPress={() => show(item)}
+        />
+      )}
+    >
+      <Field
+        label={t("pro.mapQuery")}
+        value={typed}
+        onChangeText={setTyped}
+        autoFocus
+        autoCorrect={false}
+      />
+    </ListPage>
+  );
+};

@@ -1,0 +1,69 @@
+import { Page } from "@/components/ui/page";
+import { Row } from "@/components/ui/row";
+import { requireLivePosition } from "@/components/widgets/banner/require-live-position";
+import { useSharing } from "@/components/widgets/sharing";
+import { StorageNotice } from "@/components/widgets/storage-notice";
+import type { ScreenProps } from "@/routers/routes";
+import { useProGate } from "@/shared/hooks/useProGate";
+import { useVoice } from "@/shared/hooks/useVoice";
+import { usePosition } from "@/shared/stores/position.store";
+import { usePro } from "@/shared/stores/pro.store";
+import { positionMessage } from "@/shared/wording/message";
+
+export const MenuScreen = ({ navigation }: ScreenProps<"Menu">) => {
+  const voice = useVoice();
+  const { t } = voice;
+  const { hint, email, sheet } = useSharing();
+  const gate = useProGate();
+  const lock = usePro() ? undefined : "lock";
+
+  const sendLocation = (): void => {
+    const live = requireLivePosition();
+    if (live)
+      email(
+        positionMessage(
+          voice,
+          live,
+          usePosition.getState().simulation !== null,
+        ),
+      );
+  };
+
+  return (
+    <Page title={t("map.menu")} sheet={sheet}>
+      <StorageNotice />
+      <Row
+        title={t("waypoints.title")}
+        onPress={() => navigation.navigate("Waypoints")}
+      />
+      <Row
+        title={t("tracks.title")}
+        onPress={() => navigation.navigate("Tracks")}
+      />
+      <Row
+        title={t("seasons.summary")}
+        onPress={() => navigation.navigate("Summary")}
+      />
+      <Row
+        title={t("share.sendLocation")}
+        detail={hint}
+        disabled={Boolean(hint)}
+        onPress={sendLocation}
+      />
+      <Row
+        title={t("pro.tools.ghaSearch")}
+        icon={lock}
+        onPress={() => gate(() => navigation.navigate("GhaSearch"))}
+      />
+      <Row
+        title={t("pro.title")}
+        icon={lock}
+        onPress={() => navigation.navigate("Pro")}
+      />
+      <Row
+        title={t("settings.title")}
+        onPress={() => navigation.navigate("Settings")}
+      />
+    </Page>
+  );
+};

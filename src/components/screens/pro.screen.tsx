@@ -1,0 +1,114 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { Notice } from "@/components/ui/notice";
+import { Page } from "@/components/ui/page";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { toast } from "@/components/ui/toast";
+import { HAS_STAND_INS } from "@/constants";
+import type { ScreenProps } from "@/routers/routes";
+import { useMapState } from "@/shared/stores/map.store";
+import {
+  purchasePro,
+  refundSandboxPurchase,
+  restorePro,
+  usePro,
+} from "@/shared/stores/pro.store";
+
+const TOOLS = [
+  "ghaSearch",
+  "species",
+  "mapSearch",
+  "lists",
+  "draw",
+  "record",
+] as const;
+
+export const ProScreen = ({ navigation }: ScreenProps<"Pro">) => {
+  const { t } = useTranslation();
+  const pro = usePro();
+  const [buying, setBuying] = useState(false);
+
+  const overMap = (overlay: "drawing" | "recording") => (): void => {
+    useMapState.setState({ overlay });
+    navigation.popToTop();
+  };
+  const open = {
+    ghaSearch: () => navigation.navigate("GhaSearch"),
+    species: () => navigation.navigate("Species"),
+    mapSearch: () => navigation.navigate("MapSearch"),
+    lists: () => navigation.navigate("AreaLists"),
+    draw: overMap("drawing"),
+    record: overMap("recording"),
+  };
+
+  const complain = (): void => toast(t("pro.failed"), "error");
+  const restore = (): Promise<void> =>
+    restorePro().then(
+      (found) => toast(t(found ? "pro.unlocked" : "pro.nothingToRestore")),
+      complain,
+    );
+
+  return (
+    <Page
+      title={t("pro.title")}
+      sheet={
+        buying && (
+          <ConfirmSheet
+            title={t("pro.buy")}
+            message={t("pro.sandbox")}
+            action={t("pro.confirmBuy")}
+            onConfirm={() =>
+              purchasePro().then(() => toast(t("pro.unlocked")), complain)
+            }
+            onClose={() => setBuying(false)}
+          />
+        )
+      }
+    >
+      {pro ? (
+        <>
+          {TOOLS.map((tool) => (
+            <Row
+              key={tool}
+              title={t(`pro.tools.${tool}`)}
+              onPress={open[tool]}
+            />
+          ))}
+          {HAS_STAND_INS && (
+            <Button
+              label={t("pro.refund")}
+              onPress={() => refundSandboxPurchase().catch(complain)}
+            />
+          )}
+        </>
+      ) : (
+        <>
+          <Card>
+            <Text kind="strong">{t("pro.pitch")}</Text>
+            {TOOLS.map((tool) => (
+              <Text key={tool}>{`• ${t(`pro.tools.${tool}`)}`}</Text>
+            ))}
+          </Card>
+          <Notice>
+            {t(HAS_STAND_INS ? "pro.sandbox" : "pro.unavailable")}
+          </Notice>
+          <Button
+            tone="main"
+            label={t("pro.buy")}
+            disabled={!HAS_STAND_INS}
+            onPress={() => setBuying(true)}
+          />
+          <Button
+            label={t("pro.restore")}
+            disabled={!HAS_STAND_INS}
+            onPress={restore}
+          />
+        </>
+      )}
+    </Page>
+  );
+};

@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { DateField } from "@/components/ui/date-field";
+import { IconButton } from "@/components/ui/icons/icon-button";
+import { Notice } from "@/components/ui/notice";
+import { Page } from "@/components/ui/page";
+import { PlaceChooser } from "@/components/widgets/place-chooser";
+import { SunCard } from "@/components/widgets/sun-card";
+import { addDays, isDate } from "@/domain/calendar";
+import type { ScreenProps } from "@/routers/routes";
+import { usePlace } from "@/shared/hooks/usePlace";
+import { useToday } from "@/shared/hooks/useToday";
+import { useVoice } from "@/shared/hooks/useVoice";
+import { lawOffsets } from "@/shared/instances/layers.instance";
+import { formatDate } from "@/shared/wording/dates";
+
+export const SunScreen = ({ route }: ScreenProps<"Sun">) => {
+  const voice = useVoice();
+  const { t } = voice;
+  const place = usePlace(route.params?.waypointId);
+  const today = useToday();
+  const [chosen, setChosen] = useState<string | null>(null);
+  const date = chosen ?? today;
+  const step = (days: number): void =>
+    setChosen(isDate(date) ? addDays(date, days) : today);
+  return (
+    <Page title={t("sun.title")}>
+      <PlaceChooser screen="Sun" place={place} />
+      <DateField
+        label={t("sun.date")}
+        value={date}
+        shown={formatDate(voice, date)}
+        onChange={setChosen}
+      />
+      <View className="flex-row justify-between">
+        <IconButton
+          icon="back"
+          label={t("sun.previousDay")}
+          onPress={() => step(-1)}
+        />
+        <IconButton
+          icon="forward"
+          label={t("sun.nextDay")}
+          onPress={() => step(1)}
+        />
+      </View>
+      <SunCard point={place.point} date={date} />
+      <Notice>
+        {t("sun.rule", {
+          before: lawOffsets.beforeMin,
+          after: lawOffsets.afterMin,
+        })}
+      </Notice>
+      <Notice>{t("sun.noonLimit")}</Notice>
+    </Page>
+  );
+};

@@ -1,0 +1,93 @@
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { IconButton } from "@/components/ui/icons/icon-button";
+import { ListPage } from "@/components/ui/page";
+import { Row } from "@/components/ui/row";
+import { toastSaveFailure } from "@/components/widgets/save-failure";
+import { StorageNotice } from "@/components/widgets/storage-notice";
+import type { ScreenProps } from "@/routers/routes";
+import { useVoice } from "@/shared/hooks/useVoice";
+import type { Track } from "@/shared/interfaces/track";
+import {
+  deleteTrack,
+  showTrack,
+  useTracks,
+} from "@/shared/stores/tracks.store";
+import { formatTime } from "@/shared/wording/dates";
+import { formatLength } from "@/shared/wording/measures";
+
+export const TracksScreen = ({ navigation }: ScreenProps<"Tracks">) => {
+  const voice = useVoice();
+  const { t } = voice;
+  const finished = useTracks((state) => state.finished);
+  const tracks = useMemo(
+    () =>
+      [...finished.values()].sort(
+        (a, b) => (b.startedAt ?? 0) - (a.startedAt ?? 0),
+      ),
+    [finished],
+  );
+  const [doomed, setDoomed] = useState<Track | null>(null);
+
+  const nameOf = ({ name }: Track): string => name ?? t("tracks.unnamed");
+  const describe = ({ distanceM, pointCount, startedAt }: Track): string =>
+    `${formatLength(voice, distanceM)} · ${t("tracks.points", { count: pointCount })}${startedAt ? `\n${formatTime(voice, startedAt)}` : ""}`;
+
+  return (
+    <ListPage
+      title={t("tracks.title")}
+      items={tracks}
+      keyOf={({ id }) => id}
+      empty={t("tracks.none")}
+      footer={
+        <Button
+          label={t("gpx.title")}
+          onPress={() =>
+            navigation.navigate("Import", undefined, { pop: true })
+          }
+        />
+      }
+      renderItem={({ item }) => (
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Row
+              title={nameOf(item)}
+              detail={describe(item)}
+              disabled={item.pointCount === 0}
+              onPress={() =>
+                showTrack(item.id).then(
+                  () => navigation.popToTop(),
+                  toastSaveFailure,
+                )
+              }
+            />
+          </View>
+          <IconButton
+            icon="trash"
+            label={t("common.labelled", {
+              label: t("common.delete"),
+              value: nameOf(item),
+            })}
+            onPress={() => setDoomed(item)}
+          />
+        </View>
+      )}
+      sheet={
+        doomed && (
+          <ConfirmSheet
+            danger
+            title={t("tracks.deleteTitle")}
+            message={t("tracks.deleteMessage")}
+            action={t("common.delete")}
+            onConfirm={() => deleteTrack(doomed.id).catch(toastSaveFailure)}
+            onClose={() => setDoomed(null)}
+          />
+        )
+      }
+    >
+      <StorageNotice />
+    </ListPage>
+  );
+};

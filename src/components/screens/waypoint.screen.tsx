@@ -1,0 +1,111 @@
+import { useState } from "react";
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { IconButton } from "@/components/ui/icons/icon-button";
+import { Page } from "@/components/ui/page";
+import { Photo } from "@/components/ui/photo";
+import { Row } from "@/components/ui/row";
+import { call } from "@/components/widgets/call";
+import { toastSaveFailure } from "@/components/widgets/save-failure";
+import { useSharing } from "@/components/widgets/sharing";
+import { WaypointFacts } from "@/components/widgets/waypoints/waypoint-facts";
+import { frame } from "@/domain/geo/view";
+import { fixedAt, judge } from "@/domain/locating/verdict";
+import { pointOf } from "@/domain/waypoints/find";
+import { dialableNumber } from "@/domain/waypoints/phone-number";
+import type { ScreenProps } from "@/routers/routes";
+import { usePhotoUri } from "@/shared/hooks/usePhotoUri";
+import { useVoice } from "@/shared/hooks/useVoice";
+import { layerOf } from "@/shared/instances/layers.instance";
+import { moveCamera } from "@/shared/stores/map.store";
+import { deleteWaypoint, useWaypoints } from "@/shared/stores/waypoints.store";
+import { waypointMessage } from "@/shared/wording/message";
+
+export const WaypointScreen = ({
+  navigation,
+  route,
+}: ScreenProps<"Waypoint">) => {
+  const voice = useVoice();
+  const { t } = voice;
+  const { id } = route.params;
+  const waypoint = useWaypoints(({ waypoints }) => waypoints.get(id));
+  const photoUri = usePhotoUri(waypoint?.photoPath);
+  const { hint, email, tweet, sheet } = useSharing();
+  const [deleting, setDeleting] = useState(false);
+  // It has just been deleted, and the screen is on its way out.
+  if (!waypoint) return <Page title="" />;
+
+  const verdict = judge(
+    layerOf("gha"),
+    fixedAt(pointOf(waypoint), waypoint.accuracyM),
+  );
+  const message = waypointMessage(voice, waypoint, verdict);
+  const phone = dialableNumber(waypoint.landownerPhone ?? "");
+  const showOnMap = (): void => {
+    moveCamera(frame([pointOf(waypoint)], 1000));
+    navigation.popToTop();
+  };
+
+  const confirmation = deleting && (
+    <ConfirmSheet
+      danger
+      title={t("waypoints.deleteTitle")}
+      message={t("waypoints.deleteMessage", { name: waypoint.name })}
+      action={t("common.delete")}
+      onConfirm={() =>
+        deleteWaypoint(id).then(() => navigation.goBack(), toastSaveFailure)
+      }
+      onClose={() => setDeleting(false)}
+    />
+  );
+
+  return (
+    <Page
+      title={waypoint.name}
+      action={
+        <IconButton
+          icon="pencil"
+          label={t("common.edit")}
+          onPress={() => navigation.navigate("Editor", { seed: waypoint })}
+        />
+      }
+      sheet={confirmation || sheet}
+    >
+      <Photo uri={photoUri} label={t("waypoints.photo")} />
+      <WaypointFacts waypoint={waypoint} verdict={verdict} />
+      {phone && (
+        <Row
+          title={t("waypoints.call")}
+          icon="phone"
+          onPress={() => call(phone)}
+        />
+      )}
+      <Row title={t("waypoints.showOnMap")} onPress={showOnMap} />
+      <Row
+        title={t("sun.title")}
+        onPress={() => navigation.navigate("Sun", { waypointId: id })}
+      />
+      <Row
+        title={t("weather.title")}
+        onPress={() => navigation.navigate("Weather", { waypointId: id })}
+      />
+      <Row
+        title={t("share.email")}
+        detail={hint}
+        disabled={Boolean(hint)}
+        onPress={() => email(message)}
+      />
+      <Row
+        title={t("share.twitter")}
+        detail={hint}
+        disabled={Boolean(hint)}
+        onPress={() => tweet(message)}
+      />
+      <Button
+        tone="danger"
+        label={t("common.delete")}
+        onPress={() => setDeleting(true)}
+      />
+    </Page>
+  );
+};

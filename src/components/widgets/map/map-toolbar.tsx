@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconButton } from "@/components/ui/icons/icon-button";
+import type { Navigation } from "@/routers/routes";
+import { showFix } from "@/shared/hooks/useFollowingCamera";
+import { requireLivePosition } from "../banner/require-live-position";
+
+interface MapToolbarProps {
+  onLayers: () => void;
+  onTip: () => void;
+}
+
+export const MapToolbar = ({ onLayers, onTip }: MapToolbarProps) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation<Navigation>();
+  const locate = (): void => {
+    const live = requireLivePosition();
+    if (live) showFix(live.fix);
+  };
+  return (
+    <View pointerEvents="box-none" className="-mx-1.5 flex-row justify-between">
+      <IconButton
+        icon="menu"
+        label={t("map.menu")}
+        onPress={() => navigation.navigate("Menu")}
+      />
+      <IconButton icon="layers" label={t("map.layers")} onPress={onLayers} />
+      <IconButton
+        icon="sun"
+        label={t("sun.title")}
+        onPress={() => navigation.navigate("Sun")}
+      />
+      <IconButton
+        icon="weather"
+        label={t("weather.title")}
+        onPress={() => navigation.navigate("Weather")}
+      />
+      <IconButton icon="phone" label={t("tip.title")} onPress={onTip} />
+      <IconButton icon="locate" label={t("map.locate")} onPress={locate} />
+    </View>
+  );
+};

@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import type { LonLat } from "@/domain/geo/point";
+import { type AreaRef, areasUnder } from "@/domain/locating/tap";
+import { pinUnder } from "@/domain/waypoints/find";
+import { seedAt, type WaypointSeed } from "@/domain/waypoints/form";
+import type { Navigation } from "@/routers/routes";
+import { layerOf } from "@/shared/instances/layers.instance";
+import { LAYER_KINDS } from "@/shared/interfaces/area";
+import { useMapState } from "@/shared/stores/map.store";
+import { useSettings } from "@/shared/stores/settings.store";
+import { useWaypoints } from "@/shared/stores/waypoints.store";
+
+export type MapSheet =
+  | {
+      kind:
+        | "position"
+        | "layers"
+        | "tip"
+        | "add"
+        | "battery"
+        | "saveSketch"
+        | "discardSketch";
+    }
+  | { kind: "choice"; areas: AreaRef[] }
+  | { kind: "reserve"; name: string };
+
+/** What touching the map opens, and which sheet is over it. */
+export const useMapActions = () => {
+  const navigation = useNavigation<Navigation>();
+  const [sheet, setSheet] = useState<MapSheet | null>(null);
+
+  const actions = useMemo(() => {
+    const openArea = ({ kind, id }: AreaRef): void => {
+      setSheet(kind === "reserves" ? { kind: "reserve", name: id } : null);
+      if (kind === "gha") navigation.navigate("Area", { area: id });
+      if (kind === "wma") navigation.navigate("Wma", { id });
+    };
+
+    const openDraft = (seed: WaypointSeed): void => {
+      setSheet(null);
+      navigation.navigate("Editor", { seed });
+    };
+
+    const onPress = (point: LonLat, fingerM: number): void => {
+      useMapState.setState({ pointsToBorder: false, found: null });
+      const pin = pinUnder(
+        useWaypoints.getState().waypoints.values(),
+        point,
+        fingerM,
+      );
+      if (pin) return navigation.navigate("Waypoint", { id: pin.id });
+      const shown = LAYER_KINDS.filter(
+        (kind) => kind === "gha" || useSettings.getState().layers[kind],
+      );
+      const areas = areasUnder(
+        point,
+        shown.map((kind) => [kind, layerOf(kind)]),
+      );
+      if (areas.length === 1) openArea(areas[0]);
+      if (areas.length > 1) setSheet({ kind: "choice", areas });
+    };
+
+    return {
+      openArea,
+      openDraft,
+      onPress,
+      onLongPress: (point: LonLat) => openDraft(seedAt(point)),
+    };
+  }, [navigation]);
+
+  return { sheet, setSheet, ...actions };
+};

@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/ui/notice";
+import { useStorageHealth } from "@/shared/stores/storage-health.store";
+
+export const StorageNotice = () => {
+  const { t } = useTranslation();
+  const { unavailable, unreadable } = useStorageHealth();
+  if (unavailable)
+    return <Notice tone="error">{t("settings.storageUnavailable")}</Notice>;
+  return (
+    unreadable.size > 0 && (
+      <Notice tone="warning">
+        {t("settings.unreadable", { count: unreadable.size })}
+      </Notice>
+    )
+  );
+};

@@ -1,0 +1,92 @@
+import { Card } from "@/components/ui/card";
+import { Fact } from "@/components/ui/fact";
+import { metresBetween } from "@/domain/geo/point";
+import { liveReading } from "@/domain/locating/banner";
+import type { Verdict } from "@/domain/locating/verdict";
+import { pointOf } from "@/domain/waypoints/find";
+import { dialableNumber } from "@/domain/waypoints/phone-number";
+import { useVoice } from "@/shared/hooks/useVoice";
+import type { Waypoint } from "@/shared/interfaces/waypoint";
+import { usePosition } from "@/shared/stores/position.store";
+import { placeVerdict, wayTo } from "@/shared/wording/banner";
+import { formatDate, formatTime } from "@/shared/wording/dates";
+import { formatCoordinates, formatMargin } from "@/shared/wording/measures";
+
+interface WaypointFactsProps {
+  waypoint: Waypoint;
+  verdict: Verdict;
+}
+
+export const WaypointFacts = ({ waypoint, verdict }: WaypointFactsProps) => {
+  const voice = useVoice();
+  const { t } = voice;
+  const point = pointOf(waypoint);
+  const { accuracyM, harvestDate, harvestSex, landownerPhone } = waypoint;
+
+  const distance = usePosition(({ reading }) => {
+    const where = liveReading(reading)?.where;
+    if (!where) return t("tip.unknown");
+    const distanceM = metresBetween(where.point, point);
+    const way = wayTo(voice, where, { point, distanceM }, accuracyM ?? 0);
+    return distanceM > where.uncertaintyM
+      ? t("banner.sheet.away", way)
+      : way.distance;
+  });
+
+  return (
+    <Card>
+      <Fact label={t("waypoints.area")} value={placeVerdict(voice, verdict)} />
+      <Fact label={t("waypoints.distance")} value={distance} />
+      <Fact
+        label={t("banner.sheet.coordinates")}
+        value={formatCoordinates(point)}
+        note={
+          accuracyM
+            ? t("banner.gps", { accuracy: formatMargin(voice, accuracyM) })
+            : undefined
+        }
+      />
+      <Fact
+        label={t("waypoints.fields.category")}
+        value={t(`waypoints.category.${waypoint.category}`)}
+      />
+      <Fact
+        label={t("waypoints.fields.description")}
+        value={waypoint.description}
+      />
+      <Fact
+        label={t("waypoints.fields.harvestSpecies")}
+        value={waypoint.harvestSpecies}
+      />
+      <Fact
+        label={t("waypoints.fields.harvestDate")}
+        value={harvestDate && formatDate(voice, harvestDate)}
+      />
+      <Fact
+        label={t("waypoints.fields.harvestSex")}
+        value={harvestSex && t(`waypoints.sex.${harvestSex}`)}
+      />
+      <Fact
+        label={t("waypoints.fields.landownerName")}
+        value={waypoint.landownerName}
+      />
+      <Fact
+        label={t("waypoints.fields.landownerPhone")}
+        value={landownerPhone}
+        note={
+          dialableNumber(landownerPhone ?? "")
+            ? undefined
+            : t("waypoints.notDialable")
+        }
+      />
+      <Fact
+        label={t("waypoints.fields.landownerNotes")}
+        value={waypoint.landownerNotes}
+      />
+      <Fact
+        label={t("waypoints.created")}
+        value={formatTime(voice, Date.parse(waypoint.createdAt))}
+      />
+    </Card>
+  );
+};

@@ -1,0 +1,20 @@
+import { useMemo } from "react";
+import { type Openings, openingsFor } from "@/domain/seasons/openings";
+import { seasonBook } from "@/shared/instances/tables.instance";
+import { useMapState } from "@/shared/stores/map.store";
+import { usePro } from "@/shared/stores/pro.store";
+import { useToday } from "./useToday";
+
+/** Today's GHAs for the species that the map is filtered by, if any. */
+export const useOpenings = (): (Openings & { species: string }) | null => {
+  const pro = usePro();
+  const species = useMapState((state) => (pro ? state.species : null));
+  const today = useToday();
+  return useMemo(
+    () =>
+      species
+        ? { species, ...openingsFor(seasonBook(), species, today) }
+        : null,
+    [species, today],
+  );
+};

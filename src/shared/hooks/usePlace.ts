@@ -1,0 +1,19 @@
+import type { LonLat } from "@/domain/geo/point";
+import { pointOf } from "@/domain/waypoints/find";
+import type { Waypoint } from "@/shared/interfaces/waypoint";
+import { selectFix, usePosition } from "@/shared/stores/position.store";
+import { useWaypoints } from "@/shared/stores/waypoints.store";
+
+export interface Place {
+  point: LonLat | undefined;
+  waypoint: Waypoint | undefined;
+}
+
+/** A waypoint, or else the newest position. */
+export const usePlace = (waypointId?: string): Place => {
+  const waypoint = useWaypoints(({ waypoints }) =>
+    waypoints.get(waypointId ?? ""),
+  );
+  const fix = usePosition((state) => (waypoint ? null : selectFix(state)));
+  return { waypoint, point: waypoint ? pointOf(waypoint) : fix?.point };
+};

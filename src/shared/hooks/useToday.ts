@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from "react";
+import { wallClock } from "@/domain/calendar";
+import { regulation } from "@/shared/instances/layers.instance";
+
+// Polled, as a timer set for midnight would miss a sleep or a change of clock.
+const everySecond = (check: () => void): (() => void) => {
+  const timer = setInterval(check, 1000);
+  return () => clearInterval(timer);
+};
+
+const today = (): string =>
+  wallClock(Date.now(), regulation.utcOffsetMinutes).date;
+
+/** Manitoba's date, whatever the device's time zone. */
+export const useToday = (): string => useSyncExternalStore(everySecond, today);
