@@ -8,7 +8,7 @@ const shared = {
 
 /** Published as ES modules only. */
 const MODULES =
-  "flatbush|p-limit|yocto-queue|@exodus|encoding-sniffer|polylabel|tinyqueue|d3-random|immer|react-error-boundary";
+  "flatbush|uuid|p-limit|yocto-queue|@exodus|encoding-sniffer|polylabel|tinyqueue|d3-random|immer|react-error-boundary";
 
 const logic = {
   ...shared,

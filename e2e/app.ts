@@ -51,6 +51,31 @@ const drive = (page, context) => {
       for (const name of names) await button(name).click();
     },
 
+    async upload(name, file) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent("filechooser"),
+        button(name).click(),
+      ]);
+      await chooser.setFiles(file);
+    },
+
+    async addWaypoint(name, coordinates) {
+      await this.press("Add waypoint", "Enter coordinates");
+      await this.field("Name").fill(name);
+      await this.field("Latitude").fill(coordinates);
+      await this.press("Save");
+    },
+
+    /** From the map, to the unlocked Pro screen. */
+    async unlockPro() {
+      await this.press(
+        "Menu",
+        "Pro Tools",
+        "Buy Pro Tools",
+        "Confirm sandbox purchase",
+      );
+    },
+
     /** What the map has really drawn in a layer. */
     drawn: (layer) =>
       map.evaluate((element, id) => {

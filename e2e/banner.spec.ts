@@ -11,6 +11,8 @@ test("acceptance 1: the banner reads 'You are in GHA 14' over the drawn map", as
   await expect.poll(() => app.drawn("certain-fill")).toEqual(["14"]);
   await expect.poll(() => app.drawn("labels")).toContain("14");
   await expect.poll(() => app.drawn("live-dot")).toEqual(["dot"]);
+  await app.moveTo(PLACES.in14, 90);
+  await app.press("Locate me");
   await expect.poll(() => app.drawn("accuracy")).toEqual(["circle"]);
 });
 

@@ -21,6 +21,11 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
 }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DatePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-font", () => ({ loadAsync: async () => {} }));
 jest.mock("expo-crypto", () => ({
   getRandomBytes: jest.requireActual("node:crypto").randomBytes,
@@ -48,3 +53,9 @@ jest.mock("expo-location", () => ({
   stopLocationUpdatesAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(async () => false),
 }));
+
+// A phone has no Buffer. Seeing Node's, the decoder would take Expo's TextDecoder for a full one.
+const { Buffer } = global;
+delete global.Buffer;
+jest.requireActual("@/domain/decode-text");
+global.Buffer = Buffer;

@@ -1,7 +1,7 @@
-import { metresBetween } from "@/domain/geo/point";
 import { toSixDecimals } from "@/domain/geo/thin";
 import type { Fix } from "@/domain/locating/fix";
-import type { Track } from "@/shared/interfaces/track";
+import type { Leg, Track } from "@/shared/interfaces/track";
+import { extendLeg, spanM } from "./odometer";
 
 export const WORST_ACCURACY_M = 50;
 const EVERY_MS = 5000;
@@ -18,23 +18,23 @@ export const newTrack = (id: string, now: number): Track => ({
   pointCount: 0,
   batchCount: 0,
   tail: [],
-  cursor: { segment: 0, after: now, leg: null },
+  cursor: { segment: 0, after: now, leg: [] },
 });
 
 /** With the stretch since the last counted point. */
 export const distanceSoFar = ({ distanceM, cursor: { leg } }: Track): number =>
-  distanceM + (leg ? metresBetween(leg.anchor, leg.last) : 0);
+  distanceM + (leg.length > 0 ? spanM(leg[0], leg[leg.length - 1]) : 0);
 
 /** The next point will not be joined to the last. */
 export const endSegment = (track: Track): Track =>
-  track.cursor.leg
+  track.cursor.leg.length > 0
     ? {
         ...track,
         distanceM: distanceSoFar(track),
         cursor: {
           ...track.cursor,
           segment: track.cursor.segment + 1,
-          leg: null,
+          leg: [],
         },
       }
     : track;
@@ -60,30 +60,22 @@ const withFix = (before: Track, fix: Fix): Track => {
   const sinceMs = fix.at - before.cursor.after;
   if (sinceMs <= 0 || fix.accuracyM > WORST_ACCURACY_M) return before;
   const track = sinceMs > GAP_MS ? endSegment(before) : before;
-  const { segment, leg } = track.cursor;
+  const { segment, leg: legBefore } = track.cursor;
   const point = toSixDecimals(fix.point);
-  if (leg && sinceMs < EVERY_MS && metresBetween(leg.last, point) < EVERY_M)
-    return before;
+  const mark: Leg[number] = [...point, fix.accuracyM];
+  const last = legBefore[legBefore.length - 1];
+  if (last && sinceMs < EVERY_MS && spanM(last, mark) < EVERY_M) return before;
 
-  // Distance counts only once the move is more than both fixes could have drifted.
-  const movedM = leg ? metresBetween(leg.anchor, point) : 0;
-  const drifting =
-    leg && movedM < EVERY_M + 1.5 * (leg.anchorAccuracyM + fix.accuracyM);
+  const { leg, countedM } = extendLeg(legBefore, mark);
   return {
     ...track,
-    distanceM: track.distanceM + (drifting ? 0 : movedM),
+    distanceM: track.distanceM + countedM,
     pointCount: track.pointCount + 1,
     tail: [
       ...track.tail,
       [segment, ...point, fix.at, tenths(fix.altitudeM), tenths(fix.speedMps)],
     ],
-    cursor: {
-      segment,
-      after: fix.at,
-      leg: drifting
-        ? { ...leg, last: point }
-        : { last: point, anchor: point, anchorAccuracyM: fix.accuracyM },
-    },
+    cursor: { segment, after: fix.at, leg },
   };
 };
 

@@ -16,7 +16,10 @@ export const trackPointsSchema: z.ZodType<TrackPoint[]> = z.array(
   z.tuple([known, known, known, unknown, unknown, unknown]),
 );
 
-const lonLat = z.tuple([known, known]);
+/** The points since distance was last counted. */
+export type Leg = [lon: number, lat: number, accuracyM: number][];
+
+const legSchema: z.ZodType<Leg> = z.array(z.tuple([known, known, known]));
 
 export const trackSchema = z.object({
   id: z.string(),
@@ -36,10 +39,8 @@ export const trackSchema = z.object({
     segment: known,
     /** Fixes up to this moment are already in, or are not wanted. */
     after: known,
-    /** Null between segments. `anchor` is the last point that added distance. */
-    leg: z
-      .object({ last: lonLat, anchor: lonLat, anchorAccuracyM: known })
-      .nullable(),
+    /** Empty between segments. */
+    leg: legSchema,
   }),
 });
 

@@ -1,0 +1,46 @@
+import * as fc from "fast-check";
+import { voiceFor } from "@/shared/instances/i18n.instance";
+import { areasOf } from "@/shared/instances/layers.instance";
+import { towns } from "@/shared/instances/tables.instance";
+import { LAYER_KINDS } from "@/shared/interfaces/area";
+import { buildSearchIndex, searchMap } from "@/shared/wording/map-search";
+import { findAreaNumbers } from "./search";
+
+const index = buildSearchIndex(
+  voiceFor("fr", "metric"),
+  LAYER_KINDS.map((kind) => [kind, areasOf(kind)]),
+  towns(),
+  [{ id: "w", name: "Cache de l’Érablière", lon: -99, lat: 50 }],
+);
+
+test.each([
+  ["gha 13a", "ZCG 13A"],
+  ["13", "ZCG 13"],
+  ["BEAUSÉJOUR", "Beausejour"],
+  ["l'erabliere", "Cache de l’Érablière"],
+  ["alonsa wma", "Zone de gestion de la faune Alonsa"],
+  ["kwis ki", "A Kwis Ki Mahka Indian Reserve"],
+])("%j finds %s first", (query, name) => {
+  expect(searchMap(index, query)[0].name).toBe(name);
+});
+
+test("everything is found by its own name, in any case and with any accents", () => {
+  fc.assert(
+    fc.property(fc.constantFrom(...index), (entry) => {
+      expect(
+        searchMap(index, entry.name.replaceAll("e", "é").toUpperCase()),
+      ).toContain(entry);
+    }),
+  );
+});
+
+test("GHA search narrows as a number is typed", () => {
+  const find = (query) => findAreaNumbers(["1", "3", "13", "13A"], query);
+  expect(["GHA ", "1", "13a", "GHA 13A", "moose"].map(find)).toEqual([
+    ["1", "3", "13", "13A"],
+    ["1", "13", "13A"],
+    ["13A"],
+    ["13A"],
+    [],
+  ]);
+});

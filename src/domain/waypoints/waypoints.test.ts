@@ -1,0 +1,118 @@
+import * as fc from "fast-check";
+import { fixedAt, judge } from "@/domain/locating/verdict";
+import { voiceFor } from "@/shared/instances/i18n.instance";
+import { layerOf } from "@/shared/instances/layers.instance";
+import { waypointSchema } from "@/shared/interfaces/waypoint";
+import { waypointMessage } from "@/shared/wording/message";
+import { metres } from "../../../testing/shapes";
+import { filterWaypoints, pinUnder, pointOf } from "./find";
+import { formSchema, fromForm, seedAt, toForm } from "./form";
+import { dialableNumber } from "./phone-number";
+import { shrinkTo } from "./photo-size";
+
+const NOW = "2026-11-20T18:00:00.000Z";
+const make = (fields, seed = seedAt([-100.388192, 52.575296])) =>
+  fromForm(
+    { ...toForm(seed), name: "Stand", ...fields },
+    { id: "w", ...seed },
+    NOW,
+  );
+
+test("whatever the form accepts can be stored, and comes back to the form the same", () => {
+  const text = fc.oneof(
+    fc.string({ unit: "grapheme" }),
+    fc.string({ minLength: 70, maxLength: 90 }),
+  );
+  fc.assert(
+    fc.property(
+      fc.record({
+        name: text,
+        description: text,
+        landownerPhone: text,
+        harvestDate: fc.constantFrom("", "2026-11-09", "2026-02-30"),
+      }),
+      (fields) => {
+        fc.pre(
+          formSchema.safeParse({ ...toForm(seedAt([-99, 50])), ...fields })
+            .success,
+        );
+        const waypoint = waypointSchema.parse(make(fields));
+        expect(waypoint.name).toBe(fields.name.trim());
+        expect(fromForm(toForm(waypoint), waypoint, NOW)).toEqual(waypoint);
+      },
+    ),
+  );
+});
+
+test("a fix's accuracy stays with its waypoint until that is moved", () => {
+  const seed = seedAt([-99.123456789, 50.987654321], 12);
+  expect(make({}, seed)).toMatchObject(seed);
+  expect(make({ coordinates: { lat: "51", lon: "-99" } }, seed)).toMatchObject({
+    lat: 51,
+    lon: -99,
+    accuracyM: undefined,
+  });
+});
+
+test("search is blind to accents and case, and the category narrows it", () => {
+  const all = [
+    make({ name: "Mirador du Frêne" }),
+    make({ name: "Gate", category: "landowner", landownerName: "Frenette" }),
+  ];
+  const names = (...search) =>
+    filterWaypoints(all, ...search).map(({ name }) => name);
+  expect(names("FRENE", null)).toEqual(["Mirador du Frêne", "Gate"]);
+  expect(names("frêne mirador", null)).toEqual(["Mirador du Frêne"]);
+  expect(names("", "landowner")).toEqual(["Gate"]);
+});
+
+test("a tap takes the nearest pin within a fingertip", () => {
+  const pins = [0, 60].map((east) =>
+    make({ name: `at ${east}` }, seedAt(metres(east, 0))),
+  );
+  expect(
+    [20, 40, 200].map((east) => pinUnder(pins, metres(east, 0), 50)?.name),
+  ).toEqual(["at 0", "at 60", undefined]);
+});
+
+test.each([
+  ["(204) 555-0142", "+12045550142"],
+  ["+1 204.555.0142", "+12045550142"],
+  ["1\u00a0204\u00a0555‑0142, poste 12", "+12045550142,12"],
+  ["555-0142", null],
+  ["104-555-0142", null],
+  ["+33 1 23 45 67 89", null],
+])("phone %j dials %j", (text, number) => {
+  expect(dialableNumber(text)).toBe(number);
+});
+
+test("only the long side of a photo shrinks, and a small one never grows", () => {
+  expect([
+    shrinkTo(4000, 3000),
+    shrinkTo(3000, 4000),
+    shrinkTo(2048, 100),
+  ]).toEqual([{ width: 2048 }, { height: 2048 }, null]);
+});
+
+test("a shared waypoint has its place, its GHA and a link, and nothing of a landowner", () => {
+  const share = (waypoint) =>
+    waypointMessage(
+      voiceFor("en", "metric"),
+      waypoint,
+      judge(layerOf("gha"), fixedAt(pointOf(waypoint))),
+    );
+  const secret = {
+    landownerName: "SECRET",
+    landownerPhone: "SECRET",
+    landownerNotes: "SECRET",
+    description: "SECRET",
+  };
+  expect(share(make({ ...secret, name: "$t(common.save)\n<b>" })).body).toBe(
+    "$t(common.save) <b>\n52.57530, -100.38819\nGHA 14\nhttps://maps.google.com/?q=52.57530,-100.38819",
+  );
+  expect(
+    JSON.stringify(
+      share(make({ ...secret, name: "SECRET", category: "landowner" })),
+    ),
+  ).not.toContain("SECRET");
+});

@@ -1,0 +1,41 @@
+// Each released format has a sample in testing/stored. Never edit one: add the next beside it.
+import { launch, newDevice } from "../../../testing/device";
+import format1 from "../../../testing/stored/format-1.json";
+
+test("format 1 opens whole, and opening it changes nothing", async () => {
+  const device = newDevice(Object.entries(format1));
+  const app = await launch(device);
+  const stored = (kind) =>
+    Object.entries(format1).flatMap(([key, row]) =>
+      key.startsWith(`hmw/${kind}/`) ? [JSON.parse(row).data] : [],
+    );
+
+  expect(app.useStorageHealth.getState().unreadable.size).toBe(0);
+  expect([app.useSettings.getState()]).toMatchObject(stored("settings"));
+  expect([app.useAreaLists.getState()]).toMatchObject(stored("area-lists"));
+  const { waypoints, drawings } = app.useWaypoints.getState();
+  expect([...waypoints.values()]).toMatchObject(stored("waypoint"));
+  expect([...waypoints.values()].map(({ name }) => name)).toEqual([
+    "Mirador du frêne",
+    "Truck",
+  ]);
+  expect([...drawings.values()]).toMatchObject(stored("drawing"));
+
+  const { finished, active, stretches } = app.useTracks.getState();
+  const [imported, recording] = stored("track");
+  expect([...finished.values()]).toMatchObject([imported]);
+  expect(stretches.get(imported.id).map(({ points }) => points.length)).toEqual(
+    [2, 2],
+  );
+  expect(active).toMatchObject({
+    state: "paused",
+    tail: recording.tail,
+    distanceM: expect.closeTo(44.5, 0),
+  });
+  expect(Object.fromEntries(device.rows)).toEqual(format1);
+
+  expect((await app.recoverDraft()).form.name).toBe("Half typed");
+  device.receipt = "sandbox-again";
+  await app.verifyPro();
+  expect(device.rows.get("hmw/entitlement/0")).toContain("sandbox-again");
+});
