@@ -12,7 +12,14 @@ fs.copyFileSync(
   path.join(publicFolder, WORKER),
 );
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+
+// A module runs when it is first used, so the banner waits for no other feature's code.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = withNativeWind(config, {
   input: "./src/global.css",
   // Phones would otherwise take 14, and differ from the browser.
   inlineRem: 16,

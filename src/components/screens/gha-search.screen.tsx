@@ -18,7 +18,7 @@ export const GhaSearchScreen = () => {
       items={findAreaNumbers(numbers, query)}
       keyOf={String}
       empty={t("pro.noMatch")}
-      renderItem={({ item }) => <GhaRow number={item} />}
+      renderItem={(item) => <GhaRow number={item} />}
     >
       <Field
         label={t("pro.ghaQuery")}

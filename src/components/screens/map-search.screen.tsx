@@ -54,7 +54,7 @@ export const MapSearchScreen = ({ navigation }: ScreenProps<"MapSearch">) => {
       items={found}
       keyOf={({ kind, id }) => kind + id}
       empty={query.trim() ? t("pro.noMatch") : undefined}
-      renderItem={({ item }) => (
+      renderItem={(item) => (
         <Row
           title={item.name}
           detail={t(`lands.kind.${item.kind}`)}

@@ -49,7 +49,7 @@ export const TracksScreen = ({ navigation }: ScreenProps<"Tracks">) => {
           }
         />
       }
-      renderItem={({ item }) => (
+      renderItem={(item) => (
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
             <Row

@@ -1,13 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  FlatList,
-  type FlatListProps,
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-} from "react-native";
+import { FlatList, KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./icons/icon-button";
 import { Text } from "./text";
@@ -74,10 +68,24 @@ export const Page = ({ children, ...frame }: PageProps) => (
 interface ListPageProps<T> extends PageProps {
   items: readonly T[];
   keyOf: (item: T) => string;
-  renderItem: FlatListProps<T>["renderItem"];
+  renderItem: (item: T) => ReactElement;
   /** Shown in place of an empty list. */
   empty?: string;
 }
+
+/** Scrolling renders the list again and again, but not the lines that are already there. */
+const Line = memo(function Line<T>({
+  item,
+  render,
+}: {
+  item: T;
+  render: (item: T) => ReactElement;
+}) {
+  return render(item);
+}) as <T>(props: {
+  item: T;
+  render: (item: T) => ReactElement;
+}) => ReactElement;
 
 /** A page whose children stand above a list of any length. */
 export const ListPage = <T,>({
@@ -92,7 +100,8 @@ export const ListPage = <T,>({
     <FlatList
       data={items}
       keyExtractor={keyOf}
-      renderItem={renderItem}
+      renderItem={({ item }) => <Line item={item} render={renderItem} />}
+      maxToRenderPerBatch={5}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT}

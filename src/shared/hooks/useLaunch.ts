@@ -8,8 +8,6 @@ import { followLands } from "@/shared/stores/lands.store";
 import { followPosition } from "@/shared/stores/position.store";
 import { loadSettings } from "@/shared/stores/settings.store";
 
-void SplashScreen.preventAutoHideAsync();
-
 /** Starts the app's work. True once the first screen can draw. */
 export const useLaunch = (): boolean => {
   const [ready, setReady] = useState(false);

@@ -54,7 +54,7 @@ export const SeasonsPage = ({ title, area, action }: SeasonsPageProps) => {
       action={action}
       items={lines}
       keyOf={({ key }) => key!}
-      renderItem={({ item }) => item}
+      renderItem={(item) => item}
     >
       <Text kind="quiet">
         {t("seasons.edition", {

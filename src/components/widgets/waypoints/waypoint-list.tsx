@@ -44,7 +44,7 @@ export const WaypointList = ({ title, footer, onPick }: WaypointListProps) => {
             ? "waypoints.none"
             : "waypoints.noMatch",
       )}
-      renderItem={({ item }) => (
+      renderItem={(item) => (
         <Row
           title={item.name}
           detail={`${t(`waypoints.category.${item.category}`)} · ${formatCoordinates(pointOf(item))}`}
