@@ -127,6 +127,9 @@ test("with permission denied the map still draws, and granting it takes effect",
   await app.open();
   await expect(app.headline).toHaveText("Location off");
   await expect.poll(async () => (await app.drawn("gha-line")).length).toBe(62);
+  await app.press("Locate me");
+  await expect(app.sheet).toContainText("This needs your position");
+  await app.press("Cancel");
   await app.row("Location off").click();
   await expect(app.toast).toContainText("site settings");
   await context.grantPermissions(["geolocation"]);

@@ -158,7 +158,9 @@ test("imported tracks can be seen and deleted without Pro", async ({ app }) => {
   await app.open();
   await app.press("Menu", "Tracks", "Import GPX");
   await app.upload("Choose a file", "testing/cases/gpx/07-segments-gap.gpx");
-  await app.press("Import", "See the tracks");
+  await app.press("Import");
+  await expect(app.text("2 tracks imported")).toBeVisible();
+  await app.press("See the tracks");
   await app.row(/^Morning and evening 0.33/).click();
   await expect.poll(() => app.drawn("track")).toEqual(["line"]);
   await app.press("Menu", "Tracks", "Delete: Morning and evening", "Delete");

@@ -1,9 +1,12 @@
 import "./global.css";
-import { I18nextProvider } from "react-i18next";
 import { StatusBar } from "expo-status-bar";
+import { ErrorBoundary } from "react-error-boundary";
+import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { CrashScreen } from "@/components/screens/crash.screen";
 import { ToastHost } from "@/components/ui/toast";
+import { LocationPrompt } from "@/components/widgets/banner/location-prompt";
 import { RootNavigator } from "@/routers/root.navigator";
 import { useBorderCues } from "@/shared/hooks/useBorderCues";
 import { useLanguage } from "@/shared/hooks/useLanguage";
@@ -18,10 +21,11 @@ const Shell = () => {
   useBorderCues();
   return (
     ready && (
-      <>
+      <ErrorBoundary FallbackComponent={CrashScreen}>
         <RootNavigator />
+        <LocationPrompt />
         <ToastHost />
-      </>
+      </ErrorBoundary>
     )
   );
 };

@@ -4,7 +4,7 @@ import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 const { sin, cos, asin, sqrt, min, PI } = Math;
 const rad = (degrees) => (degrees * PI) / 180;
 
-export const haversine = ([x1, y1], [x2, y2]) =>
+const haversine = ([x1, y1], [x2, y2]) =>
   2 *
   6371008.8 *
   asin(

@@ -1,5 +1,5 @@
 /** Input that the tools will not take. Its message is for the maintainer. */
-export class Refusal extends Error {}
+class Refusal extends Error {}
 
 /** Puts `where` (a file, a line) in front of any refusal from `read`. */
 export const at = <T>(where: string, read: () => T): T => {

@@ -31,6 +31,9 @@ const en = {
     "Move into the open, away from trees and vehicles. Without a network, the first fix can take a few minutes.",
   denied: "This app may not use your location. Tap to allow it.",
   servicesOff: "Location services are off on this device. Tap to turn them on.",
+  needed:
+    "This needs your position. Allow location for this app, and turn it on in Settings.",
+  enable: "Turn on location",
   turnOn: "Tap to turn it on.",
   allowInBrowser:
     "Allow location for this page in your browser’s site settings.",
@@ -95,6 +98,9 @@ const fr: typeof en = {
     "Cette appli n’a pas accès à votre position. Touchez pour l’autoriser.",
   servicesOff:
     "Le service de localisation de l’appareil est désactivé. Touchez pour l’activer.",
+  needed:
+    "Il faut votre position. Autorisez la localisation pour cette appli et activez-la dans les réglages.",
+  enable: "Activer la localisation",
   turnOn: "Touchez pour l’activer.",
   allowInBrowser:
     "Autorisez la localisation pour cette page dans les paramètres du navigateur.",

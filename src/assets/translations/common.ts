@@ -7,6 +7,7 @@ const en = {
   edit: "Edit",
   delete: "Delete",
   retry: "Try again",
+  crashed: "Something went wrong. Your saved data has not been changed.",
   gha: "GHA {{area}}",
   labelled: "{{label}}: {{value}}",
   date: "{{month}} {{day}}, {{year}}",
@@ -37,6 +38,8 @@ const fr: typeof en = {
   edit: "Modifier",
   delete: "Supprimer",
   retry: "Réessayer",
+  crashed:
+    "Une erreur s’est produite. Vos données enregistrées n’ont pas été modifiées.",
   gha: "ZCG {{area}}",
   labelled: "{{label}}\u00a0: {{value}}",
   date: "{{day}} {{month}} {{year}}",

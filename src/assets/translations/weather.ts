@@ -1,3 +1,5 @@
+import { common } from "./common";
+
 const en = {
   title: "Weather",
   loading: "Getting the weather",
@@ -8,16 +10,7 @@ const en = {
   temperature: "Temperature",
   wind: "Wind",
   windFrom: "{{speed}} from the {{direction}}",
-  from: {
-    n: "north",
-    ne: "northeast",
-    e: "east",
-    se: "southeast",
-    s: "south",
-    sw: "southwest",
-    w: "west",
-    nw: "northwest",
-  },
+  from: common.en.compass,
   conditions: "Conditions",
   sky: {
     clear: "Clear",

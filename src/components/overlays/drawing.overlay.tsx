@@ -42,34 +42,36 @@ export const DrawingOverlay = ({ onSave, onDiscard }: DrawingOverlayProps) => {
   const { strokes, panning } = useSketch();
   const blank = strokes.length === 0;
   return (
-    <Glass className="gap-2 p-3">
-      <Text kind="quiet">
-        {t(panning ? "pro.draw.moving" : "pro.draw.help")}
-      </Text>
-      <View className="flex-row flex-wrap items-center gap-2">
-        <IconButton
-          icon="close"
-          label={t("common.cancel")}
-          onPress={blank ? endSketch : onDiscard}
-        />
-        <IconButton
-          icon="undo"
-          label={t("pro.draw.undo")}
-          disabled={blank}
-          onPress={undoStroke}
-        />
-        <IconButton
-          icon={panning ? "pencil" : "move"}
-          label={t(panning ? "pro.draw.pen" : "pro.draw.move")}
-          onPress={() => useSketch.setState({ panning: !panning })}
-        />
-        <Button
-          tone="main"
-          className="min-h-12 grow px-3"
-          label={t("common.save")}
-          disabled={blank}
-          onPress={onSave}
-        />
+    <Glass className="shrink-0">
+      <View className="gap-2 p-3">
+        <Text kind="quiet">
+          {t(panning ? "pro.draw.moving" : "pro.draw.help")}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-2">
+          <IconButton
+            icon="close"
+            label={t("common.cancel")}
+            onPress={blank ? endSketch : onDiscard}
+          />
+          <IconButton
+            icon="undo"
+            label={t("pro.draw.undo")}
+            disabled={blank}
+            onPress={undoStroke}
+          />
+          <IconButton
+            icon={panning ? "pencil" : "move"}
+            label={t(panning ? "pro.draw.pen" : "pro.draw.move")}
+            onPress={() => useSketch.setState({ panning: !panning })}
+          />
+          <Button
+            tone="main"
+            className="min-h-12 grow px-3"
+            label={t("common.save")}
+            disabled={blank}
+            onPress={onSave}
+          />
+        </View>
       </View>
     </Glass>
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Glass } from "@/components/ui/glass";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { toast } from "@/components/ui/toast";
-import { askForLocation } from "@/components/widgets/banner/ask-for-location";
+import { promptIfLocationOff } from "@/components/widgets/banner/location-prompt";
 import {
   describeSaveFailure,
   toastSaveFailure,
@@ -13,7 +13,6 @@ import {
 import { TrackGauges } from "@/components/widgets/tracks/track-gauges";
 import { useProGate } from "@/shared/hooks/useProGate";
 import { useMapState } from "@/shared/stores/map.store";
-import { usePosition } from "@/shared/stores/position.store";
 import {
   haltRecording,
   startRecording,
@@ -42,8 +41,8 @@ export const RecordingOverlay = ({ onFirstUse }: RecordingOverlayProps) => {
 
   const start = (): void => {
     // With location off, Android's task would start and record nothing.
-    if (usePosition.getState().reading.state === "off") void askForLocation();
-    else if (useSettings.getState().batteryWarned)
+    if (promptIfLocationOff()) return;
+    if (useSettings.getState().batteryWarned)
       startRecording().catch(toastSaveFailure);
     else onFirstUse();
   };
@@ -55,8 +54,8 @@ export const RecordingOverlay = ({ onFirstUse }: RecordingOverlayProps) => {
   };
 
   return (
-    <Glass testID="recorder" className="shrink">
-      <ScrollView contentContainerStyle={{ padding: 12, gap: 8 }}>
+    <Glass testID="recorder">
+      <View className="gap-2 p-3">
         <Text kind="heading" className={recording ? "text-blaze" : ""}>
           {t(
             `tracks.state.${recording ? "recording" : track ? "paused" : "ready"}`,
@@ -99,7 +98,7 @@ export const RecordingOverlay = ({ onFirstUse }: RecordingOverlayProps) => {
             />
           )}
         </View>
-      </ScrollView>
+      </View>
     </Glass>
   );
 };

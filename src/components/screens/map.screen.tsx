@@ -1,10 +1,11 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   DrawingOverlay,
   DrawingSurface,
 } from "@/components/overlays/drawing.overlay";
 import { RecordingOverlay } from "@/components/overlays/recording.overlay";
+import { OverMap } from "@/components/ui/text";
 import { LocationBanner } from "@/components/widgets/banner/location-banner";
 import { HuntingMap } from "@/components/widgets/map/hunting-map";
 import { MapFooter } from "@/components/widgets/map/map-footer";
@@ -15,6 +16,9 @@ import { SpeciesLegend } from "@/components/widgets/pro/species-legend";
 import { OutOfDateNotice } from "@/components/widgets/seasons/out-of-date-notice";
 import { useMapState } from "@/shared/stores/map.store";
 
+/** On a phone, Mapbox's logo and attribution sit below the buttons. */
+const BOTTOM_STRIP = Platform.OS === "web" ? 12 : 36;
+
 export const MapScreen = () => {
   const insets = useSafeAreaInsets();
   const actions = useMapActions();
@@ -24,32 +28,35 @@ export const MapScreen = () => {
     <View className="flex-1 bg-night">
       <HuntingMap onPress={actions.onPress} onLongPress={actions.onLongPress} />
       {drawing && <DrawingSurface />}
-      <View
-        pointerEvents="box-none"
-        className="flex-1 gap-2 px-[5%]"
-        style={{
-          paddingTop: insets.top + 8,
-          paddingBottom: Math.max(insets.bottom, 12),
-        }}
-      >
-        <MapToolbar
-          onLayers={() => setSheet({ kind: "layers" })}
-          onTip={() => setSheet({ kind: "tip" })}
-        />
-        <LocationBanner onOpen={() => setSheet({ kind: "position" })} />
-        <OutOfDateNotice />
-        <View pointerEvents="none" className="grow" />
-        <SpeciesLegend />
-        <RecordingOverlay onFirstUse={() => setSheet({ kind: "battery" })} />
-        {drawing ? (
-          <DrawingOverlay
-            onSave={() => setSheet({ kind: "saveSketch" })}
-            onDiscard={() => setSheet({ kind: "discardSketch" })}
+      <OverMap value>
+        <View
+          pointerEvents="box-none"
+          aria-hidden={actions.sheet !== null}
+          className="flex-1 gap-2 px-[5%]"
+          style={{
+            paddingTop: insets.top + 8,
+            paddingBottom: insets.bottom + BOTTOM_STRIP,
+          }}
+        >
+          <MapToolbar
+            onLayers={() => setSheet({ kind: "layers" })}
+            onTip={() => setSheet({ kind: "tip" })}
           />
-        ) : (
-          <MapFooter onAdd={() => setSheet({ kind: "add" })} />
-        )}
-      </View>
+          <LocationBanner onOpen={() => setSheet({ kind: "position" })} />
+          <OutOfDateNotice />
+          <View pointerEvents="none" className="grow" />
+          <SpeciesLegend />
+          <RecordingOverlay onFirstUse={() => setSheet({ kind: "battery" })} />
+          {drawing ? (
+            <DrawingOverlay
+              onSave={() => setSheet({ kind: "saveSketch" })}
+              onDiscard={() => setSheet({ kind: "discardSketch" })}
+            />
+          ) : (
+            <MapFooter onAdd={() => setSheet({ kind: "add" })} />
+          )}
+        </View>
+      </OverMap>
       <MapSheets {...actions} />
     </View>
   );

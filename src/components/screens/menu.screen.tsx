@@ -3,6 +3,7 @@ import { Row } from "@/components/ui/row";
 import { requireLivePosition } from "@/components/widgets/banner/require-live-position";
 import { useSharing } from "@/components/widgets/sharing";
 import { StorageNotice } from "@/components/widgets/storage-notice";
+import { HAS_STAND_INS } from "@/constants";
 import type { ScreenProps } from "@/routers/routes";
 import { useProGate } from "@/shared/hooks/useProGate";
 import { useVoice } from "@/shared/hooks/useVoice";
@@ -64,6 +65,13 @@ export const MenuScreen = ({ navigation }: ScreenProps<"Menu">) => {
         title={t("settings.title")}
         onPress={() => navigation.navigate("Settings")}
       />
+      {HAS_STAND_INS && (
+        <Row
+          title={t("map.simulate")}
+          icon="joystick"
+          onPress={() => navigation.replace("Simulate")}
+        />
+      )}
     </Page>
   );
 };

@@ -6,10 +6,9 @@ import { Text } from "@/components/ui/text";
 import { CoordinateInputs } from "@/components/widgets/coordinate-inputs";
 import { parseFields, toFields } from "@/domain/coordinates/coordinates";
 import type { LonLat } from "@/domain/geo/point";
-import { frame } from "@/domain/geo/view";
 import type { ScreenProps } from "@/routers/routes";
 import { useVoice } from "@/shared/hooks/useVoice";
-import { moveCamera } from "@/shared/stores/map.store";
+import { showWithBorders } from "@/shared/stores/map.store";
 import { simulatePosition, usePosition } from "@/shared/stores/position.store";
 import { formatMargin } from "@/shared/wording/measures";
 
@@ -32,7 +31,7 @@ export const SimulateScreen = ({ navigation }: ScreenProps<"Simulate">) => {
     const { point } = parseFields(fields);
     if (!point) return setTried(true);
     simulatePosition({ point, accuracyM });
-    moveCamera(frame([point], 3000));
+    showWithBorders(point);
     navigation.goBack();
   };
 

@@ -42,7 +42,15 @@ export const WaypointScreen = ({
   const message = waypointMessage(voice, waypoint, verdict);
   const phone = dialableNumber(waypoint.landownerPhone ?? "");
   const showOnMap = (): void => {
-    moveCamera(frame([pointOf(waypoint)], 1000));
+    const strokes =
+      useWaypoints.getState().drawings.get(waypoint.drawingId ?? "")?.strokes ??
+      [];
+    moveCamera(
+      frame(
+        [pointOf(waypoint), ...strokes.flatMap(({ points }) => points)],
+        1000,
+      ),
+    );
     navigation.popToTop();
   };
 

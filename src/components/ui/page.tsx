@@ -26,6 +26,7 @@ const Frame = ({ title, action, footer, sheet, children }: PageProps) => {
     <View className="flex-1 bg-night">
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
+          aria-hidden={Boolean(sheet)}
           className="flex-1"
           style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
         >

@@ -1,20 +1,21 @@
-import { cva, type VariantProps } from "class-variance-authority";
+import { cva } from "class-variance-authority";
+import { createContext, useContext } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-// The display face is so wide that, past 1.3 times, one word outgrows a small phone.
-const DISPLAY_GROWTH = 1.3;
+/** True where text floats over the map, which it would hide at twice the size. */
+export const OverMap = createContext(false);
+
+const LIMITED_GROWTH = 1.3;
 
 const textStyle = cva("shrink", {
   variants: {
     kind: {
-      title:
-        "font-display text-lg leading-snug text-ink web:text-[length:min(1.125rem,23px)]",
-      heading:
-        "font-display text-sm leading-snug text-ink web:text-[length:min(0.875rem,18px)]",
+      title: "font-display text-lg leading-snug text-ink",
+      heading: "font-display text-sm leading-snug text-ink",
       body: "font-body text-base text-ink",
       strong: "font-strong text-base text-ink",
       quiet: "font-body text-sm text-ink-soft",
@@ -22,14 +23,31 @@ const textStyle = cva("shrink", {
   },
 });
 
-interface TextProps extends NativeTextProps, VariantProps<typeof textStyle> {}
+/** The same limit for browsers, which ignore maxFontSizeMultiplier. */
+const LIMITED_IN_BROWSER = {
+  title: "web:text-[length:min(1.125rem,23px)]",
+  heading: "web:text-[length:min(0.875rem,18px)]",
+  body: "web:text-[length:min(1rem,21px)] web:leading-normal",
+  strong: "web:text-[length:min(1rem,21px)] web:leading-normal",
+  quiet: "web:text-[length:min(0.875rem,18px)] web:leading-snug",
+};
 
-export const Text = ({ kind = "body", className, ...props }: TextProps) => (
-  <NativeText
-    className={twMerge(textStyle({ kind }), className)}
-    maxFontSizeMultiplier={
-      kind === "title" || kind === "heading" ? DISPLAY_GROWTH : 2
-    }
-    {...props}
-  />
-);
+interface TextProps extends NativeTextProps {
+  kind?: keyof typeof LIMITED_IN_BROWSER;
+}
+
+export const Text = ({ kind = "body", className, ...props }: TextProps) => {
+  // The display face is so wide that one word of it would outgrow a small phone.
+  const limited = useContext(OverMap) || kind === "title" || kind === "heading";
+  return (
+    <NativeText
+      className={twMerge(
+        textStyle({ kind }),
+        limited && LIMITED_IN_BROWSER[kind],
+        className,
+      )}
+      maxFontSizeMultiplier={limited ? LIMITED_GROWTH : 2}
+      {...props}
+    />
+  );
+};

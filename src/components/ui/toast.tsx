@@ -7,7 +7,7 @@ import { Notice } from "./notice";
 const look = (tone: "info" | "error"): ToastConfig[string] =>
   function ToastBody({ text1, isVisible }) {
     return isVisible && text1 ? (
-      <View testID="toast" className="max-w-[90%]">
+      <View testID="toast" pointerEvents="none" className="max-w-[90%]">
         <Notice tone={tone}>{text1}</Notice>
       </View>
     ) : null;
@@ -17,7 +17,7 @@ const CONFIG: ToastConfig = { info: look("info"), error: look("error") };
 
 export const toast = (text1: string, type: "info" | "error" = "info"): void => {
   announce(text1);
-  Toast.show({ type, text1, visibilityTime: type === "error" ? 7000 : 2500 });
+  Toast.show({ type, text1, visibilityTime: type === "error" ? 6000 : 2500 });
 };
 
 /** Above the bottom buttons, so that it never covers the banner. */

@@ -49,3 +49,8 @@ export const placeInView = (
 /** The part of the map that the banner and the buttons leave clear. */
 export const clearPart = (view: Bounds): Bounds =>
   boundsOf([placeInView(view, 0.03, 0.3), placeInView(view, 0.97, 0.85)]);
+
+/** A view in which the bounds stay clear of the banner and the buttons, and keep their centre. */
+export const withMargins = (bounds: Bounds): Bounds =>
+  frame([placeInView(bounds, -0.07, -0.55), placeInView(bounds, 1.07, 1.55)], 0)
+    .bounds;

@@ -22,7 +22,7 @@ export interface Fix {
   altitudeM: number | null;
 }
 
-export const UNKNOWN_ACCURACY_M = 1000;
+const UNKNOWN_ACCURACY_M = 1000;
 
 const finite = (value?: number | null): number | null =>
   typeof value === "number" && Number.isFinite(value) ? value : null;

@@ -3,7 +3,7 @@ import { compareAreaNumbers } from "./area-number";
 import type { Layer, Outline } from "./locator";
 
 /** A warning ends only this far beyond reach, so that drift cannot flicker it. */
-export const CLEAR_MARGIN_M = 70;
+const CLEAR_MARGIN_M = 70;
 
 const ROUGH_ACCURACY_M = 100;
 

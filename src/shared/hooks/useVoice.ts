@@ -1,8 +1,8 @@
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import type { Language } from "@/shared/interfaces/language";
 import { useSettings } from "@/shared/stores/settings.store";
 import type { Voice } from "@/shared/wording/voice";
-import { useMemo } from "react";
 
 export const useVoice = (): Voice => {
   const { t, i18n } = useTranslation();

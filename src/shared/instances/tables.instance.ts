@@ -1,7 +1,7 @@
 import type { ManagementArea, Town } from "@/shared/interfaces/area";
 import type { SeasonBook } from "@/shared/interfaces/season";
 
-// Required on first use, so that the banner does not wait for them.
+// Required on first use, which keeps launch short.
 export const seasonBook = (): SeasonBook => ({
   species: require("@/assets/generated/species.json"),
   seasons: require("@/assets/generated/seasons.json"),

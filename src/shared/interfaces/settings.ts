@@ -17,8 +17,6 @@ export const settingsSchema = z.object({
   batteryWarned: z.boolean(),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
-
 /** A typed offset, or null if it is not whole minutes within the limit. */
 export const readOffset = (text: string): number | null =>
   /^\s*\d+\s*$/.test(text)

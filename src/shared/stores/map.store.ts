@@ -1,6 +1,8 @@
 import { create } from "zustand";
 import { type Bounds, type LonLat, MANITOBA } from "@/domain/geo/point";
-import type { CameraTarget } from "@/domain/geo/view";
+import { type CameraTarget, frame } from "@/domain/geo/view";
+import type { Fix } from "@/domain/locating/fix";
+import { layerOf } from "@/shared/instances/layers.instance";
 
 interface MapState {
   /** Where the camera was last sent. */
@@ -27,3 +29,20 @@ export const useMapState = create<MapState>(() => ({
 
 export const moveCamera = (target: CameraTarget): void =>
   useMapState.setState({ target });
+
+const CLOSE_UP_M = 3000;
+
+export const showCloseUp = ({ point, accuracyM }: Fix): void =>
+  moveCamera(frame([point], Math.max(CLOSE_UP_M, 2 * accuracyM)));
+
+/** Wide enough to take in the nearest border. */
+export const showWithBorders = (point: LonLat): void =>
+  moveCamera(
+    frame(
+      [point],
+      Math.max(
+        CLOSE_UP_M,
+        3 * layerOf("gha").locator.nearestOutline(point).distanceM,
+      ),
+    ),
+  );

@@ -24,11 +24,17 @@ export const importCaveats = ({ t }: Voice, gpx: Gpx): string[] =>
     .filter((kind) => gpx[kind] > 0)
     .map((kind) => t(`gpx.${kind}`, { count: gpx[kind] }));
 
-/** Counts waypoints and tracks together, so that a file of tracks does not read "0 imported". */
-export const importResult = ({ t }: Voice, gpx: Gpx): string =>
-  t("gpx.result", {
-    imported: t("gpx.imported", {
-      count: gpx.waypoints.length + gpx.tracks.length,
-    }),
-    skipped: t("gpx.skipped", { count: gpx.skippedWaypoints }),
-  });
+/** "4 imported, 1 skipped" counts waypoints. Tracks have a line of their own. */
+export const importResult = (
+  { t }: Voice,
+  { waypoints, skippedWaypoints, tracks }: Gpx,
+): string => {
+  const ofWaypoints = `${t("gpx.imported", { count: waypoints.length })}, ${t("gpx.skipped", { count: skippedWaypoints })}`;
+  const ofTracks = t("gpx.tracksImported", { count: tracks.length });
+  return [
+    waypoints.length + skippedWaypoints > 0 && ofWaypoints,
+    tracks.length > 0 && ofTracks,
+  ]
+    .filter(Boolean)
+    .join("\n");
+};

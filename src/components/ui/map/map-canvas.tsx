@@ -1,33 +1,20 @@
 import { Camera, type CameraStop, MapView } from "@rnmapbox/maps";
 import { useEffect, useRef, useState } from "react";
+import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAPBOX_STYLE_URL, MAPBOX_TOKEN } from "@/constants";
 import type { LonLat } from "@/domain/geo/point";
-import type { CameraTarget } from "@/domain/geo/view";
+import { type CameraTarget, withMargins } from "@/domain/geo/view";
 import { prepareMapbox } from "@/shared/services/mapbox";
-import {
-  BLANK_STYLE,
-  fingerMetres,
-  FIT_PADDING,
-  type MapCanvasProps,
-} from "./map.types";
+import { BLANK_STYLE, fingerMetres, type MapCanvasProps } from "./map.types";
 
 const STYLE_TIMEOUT_MS = 8000;
 const BLANK_JSON = JSON.stringify(BLANK_STYLE);
 
 const stopFor = (target: CameraTarget): CameraStop => {
   if ("centre" in target) return { centerCoordinate: target.centre };
-  const [west, south, east, north] = target.bounds;
-  const { top, bottom, left, right } = FIT_PADDING;
-  return {
-    bounds: { ne: [east, north], sw: [west, south] },
-    padding: {
-      paddingTop: top,
-      paddingBottom: bottom,
-      paddingLeft: left,
-      paddingRight: right,
-    },
-  };
+  const [west, south, east, north] = withMargins(target.bounds);
+  return { bounds: { ne: [east, north], sw: [west, south] } };
 };
 
 export const MapCanvas = ({
@@ -72,6 +59,8 @@ export const MapCanvas = ({
   }, [target]);
 
   if (!prepared) return null;
+  // iOS measures from the safe area already.
+  const bottom = 6 + (Platform.OS === "android" ? insets.bottom : 0);
   const blank = tiles === "failed";
   const settle = (outcome: "loaded" | "failed"): void =>
     setTiles((now) => (now === "trying" ? outcome : now));
@@ -85,8 +74,8 @@ export const MapCanvas = ({
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
-      logoPosition={{ left: 12, bottom: insets.bottom + 84 }}
-      attributionPosition={{ left: 100, bottom: insets.bottom + 84 }}
+      logoPosition={{ left: 12, bottom }}
+      attributionPosition={{ left: 100, bottom }}
       onDidFinishLoadingStyle={() => {
         settle("loaded");
         camera.current?.setCamera({ ...resting.current, animationDuration: 0 });

@@ -2,13 +2,9 @@ import * as maplibre from "maplibre-gl";
 import "maplibre-gl/dist/maplibre-gl.css";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { MANITOBA } from "@/domain/geo/point";
+import { withMargins } from "@/domain/geo/view";
 import { MapLibreContext } from "./map-context";
-import {
-  BLANK_STYLE,
-  fingerMetres,
-  FIT_PADDING,
-  type MapCanvasProps,
-} from "./map.types";
+import { BLANK_STYLE, fingerMetres, type MapCanvasProps } from "./map.types";
 
 const HOLD_MS = 550;
 
@@ -95,8 +91,7 @@ export const MapCanvas = ({
     if ("centre" in target)
       map?.easeTo({ center: target.centre, duration: 400 });
     else
-      map?.fitBounds(target.bounds, {
-        padding: FIT_PADDING,
+      map?.fitBounds(withMargins(target.bounds), {
         duration: 400,
         linear: true,
       });

@@ -63,8 +63,6 @@ export const NO_FEATURES: FeatureCollection = {
   features: [],
 };
 
-export const FIT_PADDING = { top: 120, bottom: 120, left: 24, right: 24 };
-
 export const HANDLE_CLASSES =
   "h-14 w-14 rounded-full border-2 border-dashed border-amber";
 

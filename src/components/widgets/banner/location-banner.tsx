@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { Glass } from "@/components/ui/glass";
 import { type Colour, Icon, type IconName } from "@/components/ui/icons/icon";
@@ -35,38 +35,39 @@ export const LocationBanner = ({ onOpen }: LocationBannerProps) => {
   const { icon, colour, rim } = LOOKS[reading.state];
   const off = reading.state === "off";
   return (
-    <Glass className="shrink" style={{ borderColor: theme.colors[rim] }}>
-      <ScrollView>
-        <Pressable
-          role="button"
-          testID="banner"
-          accessibilityHint={off ? undefined : voice.t("banner.opensDetails")}
-          onPress={off ? askForLocation : onOpen}
-          className="gap-1.5 px-4 py-3 active:opacity-70"
-        >
-          <View className="flex-row items-center gap-3">
-            <Icon name={icon} colour={colour} size={28} />
-            <Text
-              kind="title"
-              testID="banner-headline"
-              className={reading.state === "stale" ? "text-ink-soft" : ""}
-            >
-              {headline(voice, reading)}
-            </Text>
-          </View>
-          <Text kind="quiet" testID="banner-detail">
-            {detail(voice, reading, regulation.layers.gha.toleranceM)}
+    <Glass
+      className="max-h-[45%] shrink-0"
+      style={{ borderColor: theme.colors[rim] }}
+    >
+      <Pressable
+        role="button"
+        testID="banner"
+        accessibilityHint={off ? undefined : voice.t("banner.opensDetails")}
+        onPress={off ? askForLocation : onOpen}
+        className="gap-1.5 px-4 py-3 active:opacity-70"
+      >
+        <View className="flex-row items-center gap-3">
+          <Icon name={icon} colour={colour} size={28} />
+          <Text
+            kind="title"
+            testID="banner-headline"
+            className={reading.state === "stale" ? "text-ink-soft" : ""}
+          >
+            {headline(voice, reading)}
           </Text>
-          <LandLines />
-          {simulation && (
-            <Chip
-              icon="joystick"
-              colour="amber"
-              label={voice.t("banner.simulated")}
-            />
-          )}
-        </Pressable>
-      </ScrollView>
+        </View>
+        <Text kind="quiet" testID="banner-detail">
+          {detail(voice, reading, regulation.layers.gha.toleranceM)}
+        </Text>
+        <LandLines />
+        {simulation && (
+          <Chip
+            icon="joystick"
+            colour="amber"
+            label={voice.t("banner.simulated")}
+          />
+        )}
+      </Pressable>
     </Glass>
   );
 };

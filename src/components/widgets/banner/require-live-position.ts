@@ -2,13 +2,12 @@ import { toast } from "@/components/ui/toast";
 import { liveReading, type PlacedReading } from "@/domain/locating/banner";
 import { i18n } from "@/shared/instances/i18n.instance";
 import { usePosition } from "@/shared/stores/position.store";
-import { askForLocation } from "./ask-for-location";
+import { promptIfLocationOff } from "./location-prompt";
 
 /** The live position. Without one, says why, and asks for access if that is the reason. */
 export const requireLivePosition = (): PlacedReading | null => {
-  const { reading } = usePosition.getState();
-  const live = liveReading(reading);
-  if (reading.state === "off") void askForLocation();
-  else if (!live) toast(i18n.t("banner.noPosition"), "error");
+  const live = liveReading(usePosition.getState().reading);
+  if (!live && !promptIfLocationOff())
+    toast(i18n.t("banner.noPosition"), "error");
   return live;
 };

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/icons/icon-button";
 import type { Navigation } from "@/routers/routes";
-import { showFix } from "@/shared/hooks/useFollowingCamera";
+import { showCloseUp } from "@/shared/stores/map.store";
 import { requireLivePosition } from "../banner/require-live-position";
 
 interface MapToolbarProps {
@@ -16,7 +16,7 @@ export const MapToolbar = ({ onLayers, onTip }: MapToolbarProps) => {
   const navigation = useNavigation<Navigation>();
   const locate = (): void => {
     const live = requireLivePosition();
-    if (live) showFix(live.fix);
+    if (live) showCloseUp(live.fix);
   };
   return (
     <View pointerEvents="box-none" className="-mx-1.5 flex-row justify-between">

@@ -21,29 +21,28 @@ export const SpeciesLegend = () => {
   const openings = useOpenings();
   if (!openings) return null;
   return (
-    <Glass
-      testID="legend"
-      className="flex-row items-center gap-2 py-2 pl-4 pr-2"
-    >
-      <View className="flex-1">
-        <Text kind="strong">
-          {
-            seasonBook().species.find(({ id }) => id === openings.species)
-              ?.name[voice.language]
-          }
-        </Text>
-        {openingLines(voice, openings).map(({ kind, text }) => (
-          <View key={kind} className="flex-row items-center gap-2">
-            <View className={SWATCHES[kind]} />
-            <Text kind="quiet">{text}</Text>
-          </View>
-        ))}
+    <Glass testID="legend">
+      <View className="flex-row items-start gap-2 py-2 pl-4 pr-2">
+        <View className="flex-1">
+          <Text kind="strong">
+            {
+              seasonBook().species.find(({ id }) => id === openings.species)
+                ?.name[voice.language]
+            }
+          </Text>
+          {openingLines(voice, openings).map(({ kind, text }) => (
+            <View key={kind} className="flex-row items-center gap-2">
+              <View className={SWATCHES[kind]} />
+              <Text kind="quiet">{text}</Text>
+            </View>
+          ))}
+        </View>
+        <IconButton
+          icon="close"
+          label={voice.t("pro.filter.clear")}
+          onPress={() => useMapState.setState({ species: null })}
+        />
       </View>
-      <IconButton
-        icon="close"
-        label={voice.t("pro.filter.clear")}
-        onPress={() => useMapState.setState({ species: null })}
-      />
     </Glass>
   );
 };
