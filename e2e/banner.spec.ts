@@ -84,6 +84,22 @@ test("it searches, then advises, then goes stale and counts on", async ({
   await expect(app.detail).toHaveText(/^5\smin ago/);
 });
 
+test("a position that arrives out of order is discarded", async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    navigator.geolocation.watchPosition = (report) =>
+      void (window.report = report);
+  });
+  await app.open();
+  await page.evaluate(({ in14, in31 }) => {
+    window.report({ coords: in14, timestamp: Date.now() });
+    window.report({ coords: in31, timestamp: Date.now() - 5000 });
+  }, PLACES);
+  await expect(app.headline).toHaveText("You are in GHA 14");
+});
+
 test("sitting still is not signal loss", async ({ app, page }) => {
   await page.clock.install();
   await app.open();

@@ -34,6 +34,8 @@ test.each(readCases("coordinates.csv"))("$input", ({ input, lat, lon }) => {
 
 test.each([
   "(49.5, -97.25)",
+  '"49.5, -97.25"',
+  "49d 30m 0s N 97d 15m 0s W",
   "97.25 W, 49.5 N",
   "lon=-97.25 lat=49.5",
   "49-30-00N 97-15-00W",

@@ -2,6 +2,7 @@ const WORDS: [RegExp, string][] = [
   [/LAT(ITUDE)?\.?/g, " Y "],
   [/(LONGITUDE|LONG|LON|LNG)\.?/g, " X "],
   [/DEG(REES?|RÉS?)?/g, "°"],
+  [/(\d) ?D ?(\d+) ?M ?([\d.,]+) ?S(?= ?[NSEWO])/g, "$1 $2 $3"],
   [/NORTH|NORD/g, "N"],
   [/SOUTH|SUD/g, "S"],
   [/WEST|OUEST|O/g, "W"],
@@ -14,6 +15,7 @@ const WORDS: [RegExp, string][] = [
  */
 export const tidy = (text: string): string => {
   const marks = text
+    .replace(/^["“«](.*)["”»]$/, "$1")
     .replace(/[º˚]/g, "°")
     .replace(/[’‘′´`ʼ]/g, "'")
     .replace(/[”“″]|''/g, '"')

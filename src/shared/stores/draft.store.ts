@@ -72,4 +72,6 @@ export const saveDraft = async (
   );
   await saveWaypoint(waypoint, form.photo, strokes);
   if (strokes) endSketch();
+  // Some browsers never say that their picker was cancelled.
+  await park(null);
 };

@@ -20,9 +20,14 @@ export const gps: DeviceSource = {
   // Browsers report only movement, but answer a new watch afresh if it is the only one.
   async watch(onFix, onError) {
     navigator.geolocation.clearWatch(watchId);
+    let newest = -Infinity;
     const id = navigator.geolocation.watchPosition(
-      // With maximumAge 0 the position is current, though its own stamp may date from the last move.
-      ({ coords }) => onFix({ coords, timestamp: Date.now() }),
+      ({ coords, timestamp }) => {
+        if (timestamp < newest) return;
+        newest = timestamp;
+        // With maximumAge 0 it is current, though its own stamp may date from the last move.
+        onFix({ coords, timestamp: Date.now() });
+      },
       (error) => {
         dismissed = error.code === error.PERMISSION_DENIED;
         onError();
