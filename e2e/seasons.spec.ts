@@ -10,12 +10,11 @@ const deerRifle = (page) =>
   });
 
 /** Scrolls a long list until the text has been drawn. */
-const scrollTo = (app, page, text) =>
-  expect(async () => {
-    await page.mouse.move(200, 500);
-    await page.mouse.wheel(0, 1200);
-    await expect(app.text(text).first()).toBeVisible({ timeout: 100 });
-  }).toPass({ intervals: [50] });
+const scrollTo = async (app, page, text) => {
+  await page.mouse.move(200, 500);
+  while ((await app.text(text).count()) === 0) await page.mouse.wheel(0, 600);
+  await expect(app.text(text).first()).toBeVisible();
+};
 
 test("acceptance 2: offline, a tap on a GHA shows its seasons in three groups with today's chips", async ({
   app,
