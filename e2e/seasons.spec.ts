@@ -33,13 +33,14 @@ test("acceptance 2: offline, a tap on a GHA shows its seasons in three groups wi
   await expect(app.text("Big game")).toBeVisible();
   await expect(deerRifle(page)).toContainText("Open today");
   await expect(deerRifle(page)).toContainText("• 1 deer");
+  // In the order of the page, as the list drops what has scrolled far away.
   for (const text of [
-    "Upcoming",
     /^Closed$/,
     "Predators",
     "Dates not in this data: see the hunting guide",
     "Game birds",
     "Unconfirmed",
+    "Upcoming",
   ]) {
     await scrollTo(app, page, text);
   }
