@@ -1,4 +1,5 @@
 import path from "node:path";
+import { idsOf } from "@/domain/areas";
 import type { AreaCollection, LayerKind } from "@/shared/interfaces/area";
 import { at } from "../lib/refusal";
 import { checkTolerance } from "./overlap";
@@ -6,9 +7,6 @@ import { readLayer } from "./read-layer";
 import { readManagementAreas, readTowns } from "./read-places";
 import { readRegulation } from "./read-regulation";
 import { readPhrases, readSeasons, readSpecies } from "./read-seasons";
-
-const idsOf = ({ features }: AreaCollection): string[] =>
-  features.map(({ properties }) => properties.id);
 
 /** Reads and checks a whole data folder. Each key becomes a JSON asset. */
 export const buildAssets = (folder: string): Record<string, object> => {

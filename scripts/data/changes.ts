@@ -1,3 +1,4 @@
+import { vertexCount } from "@/domain/areas";
 import type { AreaCollection } from "@/shared/interfaces/area";
 
 const LISTED = 12;
@@ -20,12 +21,6 @@ const entriesOf = (asset: object, prefix = ""): [string, string][] => {
       : [[prefix + key, String(value)]],
   );
 };
-
-const vertexCount = ({ features }: AreaCollection): number =>
-  features.reduce(
-    (sum, { geometry }) => sum + geometry.coordinates.flat(2).length,
-    0,
-  );
 
 /** Lines that say how an asset differs from the last set's. */
 export const describeChanges = (before: object, after: object): string[] => {

@@ -1,4 +1,4 @@
-import { type LonLat, metresBetween } from "@/domain/geo/point";
+import { between, type LonLat, metresBetween } from "@/domain/geo/point";
 import { createLocator } from "@/domain/locating/locator";
 import type { Area, AreaCollection } from "@/shared/interfaces/area";
 import { refuse } from "../lib/refusal";
@@ -13,10 +13,7 @@ function* samples({ properties, geometry }: Area): Generator<LonLat> {
       const [a, b] = [ring[i - 1], ring[i]];
       const steps = Math.ceil(metresBetween(a, b) / SAMPLE_EVERY_M);
       for (let step = 0; step < steps; step++) {
-        yield [
-          a[0] + ((b[0] - a[0]) * step) / steps,
-          a[1] + ((b[1] - a[1]) * step) / steps,
-        ];
+        yield between(a, b, step / steps);
       }
     }
   }

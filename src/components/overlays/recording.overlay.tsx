@@ -54,7 +54,7 @@ export const RecordingOverlay = ({ onFirstUse }: RecordingOverlayProps) => {
   };
 
   return (
-    <Glass testID="recorder">
+    <Glass>
       <View className="gap-2 p-3">
         <Text kind="heading" className={recording ? "text-blaze" : ""}>
           {t(

@@ -1,7 +1,6 @@
 import type { Ref } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { twMerge } from "tailwind-merge";
-import theme from "@/theme.json";
 import { Text } from "./text";
 
 export interface FieldProps extends TextInputProps {
@@ -19,7 +18,6 @@ export const Field = ({ label, error, multiline, ...props }: FieldProps) => (
       multiline={multiline}
       maxFontSizeMultiplier={2}
       keyboardAppearance="dark"
-      placeholderTextColor={theme.colors["ink-soft"]}
       textAlignVertical={multiline ? "top" : "center"}
       className={twMerge(
         "min-h-14 rounded-card border bg-panel px-4 py-3 font-body text-base text-ink focus:border-dusk web:outline-none",

@@ -31,7 +31,6 @@ export const SketchPad = ({ colour, onStroke }: SketchPadProps) => {
 
   return (
     <View
-      testID="sketch-pad"
       className="absolute inset-0 web:cursor-crosshair web:touch-none web:select-none"
       onLayout={({ nativeEvent: { layout } }) =>
         (size.current = [layout.width, layout.height])

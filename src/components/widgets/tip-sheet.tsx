@@ -6,7 +6,10 @@ import { useVoice } from "@/shared/hooks/useVoice";
 import { regulation } from "@/shared/instances/layers.instance";
 import { usePosition } from "@/shared/stores/position.store";
 import { placeVerdict } from "@/shared/wording/banner";
-import { formatCoordinates, formatMargin } from "@/shared/wording/measures";
+import {
+  formatCoordinates,
+  formatGpsAccuracy,
+} from "@/shared/wording/measures";
 import { call } from "./call";
 
 interface TipSheetProps {
@@ -20,7 +23,7 @@ export const TipSheet = ({ onClose }: TipSheetProps) => {
   const live = liveReading(reading);
   const about = live && [
     placeVerdict(voice, live.verdict),
-    t("banner.gps", { accuracy: formatMargin(voice, live.fix.accuracyM) }),
+    formatGpsAccuracy(voice, live.fix.accuracyM),
     ...(simulation ? [t("banner.simulated")] : []),
   ];
   return (

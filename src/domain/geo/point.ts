@@ -41,6 +41,12 @@ export const shift = (
   lat + northM / METRES_PER_DEGREE,
 ];
 
+/** The point a share of the way along an edge that is straight in degrees. */
+export const between = (a: LonLat, b: LonLat, share: number): LonLat => [
+  a[0] + (b[0] - a[0]) * share,
+  a[1] + (b[1] - a[1]) * share,
+];
+
 export const boundsOf = (points: LonLat[]): Bounds =>
   points.reduce<Bounds>(
     ([west, south, east, north], [lon, lat]) => [

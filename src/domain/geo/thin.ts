@@ -1,11 +1,11 @@
 import simplify from "simplify-js";
 import type { LonLat } from "./point";
 
-/** The same line with fewer points, off by `degrees` at most. */
-export const thin = (line: LonLat[], degrees: number): LonLat[] =>
+/** The same line with fewer points, off by `tolerance` at most, in its own units. */
+export const thin = (line: LonLat[], tolerance: number): LonLat[] =>
   simplify(
     line.map(([x, y]) => ({ x, y })),
-    degrees,
+    tolerance,
     true,
   ).map(({ x, y }) => [x, y]);
 

@@ -1,6 +1,6 @@
 import { GpxError } from "./gpx-error";
 
-/** About 50 ms of parsing on a phone. */
+/** About 50 ms of parsing without a JIT. */
 const PIECE_LENGTH = 48_000;
 const DEEPEST = 64;
 

@@ -53,5 +53,7 @@ export const readFix = (
 };
 
 /** How far from the fix the user may be, once it is `ageS` old. */
-export const uncertaintyM = (fix: Fix, ageS: number): number =>
-  2 * fix.accuracyM + (fix.speedMps ?? 0) * ageS;
+export const uncertaintyM = (
+  fix: Pick<Fix, "accuracyM" | "speedMps">,
+  ageS: number,
+): number => 2 * fix.accuracyM + (fix.speedMps ?? 0) * ageS;

@@ -1,5 +1,6 @@
 import type { LonLat } from "@/domain/geo/point";
 import { compareAreaNumbers } from "./area-number";
+import { uncertaintyM } from "./fix";
 import type { Layer, Outline } from "./locator";
 
 /** A warning ends only this far beyond reach, so that drift cannot flicker it. */
@@ -30,15 +31,18 @@ export interface Verdict {
 export const isCertain = ({ kind }: Verdict): boolean =>
   kind === "inside" || kind === "outside";
 
+const reachOf = (layer: Layer, where: Whereabouts): number =>
+  where.uncertaintyM + layer.toleranceM;
+
 /** Outlines within reach, and those in `held` until they are well clear. */
 export const outlinesInReach = (
-  { locator, toleranceM }: Layer,
-  { point, uncertaintyM }: Whereabouts,
+  layer: Layer,
+  where: Whereabouts,
   held: string[],
 ): Outline[] => {
-  const reachM = uncertaintyM + toleranceM;
-  return locator
-    .outlinesWithin(point, reachM + CLEAR_MARGIN_M)
+  const reachM = reachOf(layer, where);
+  return layer.locator
+    .outlinesWithin(where.point, reachM + CLEAR_MARGIN_M)
     .filter(({ id, distanceM }) => distanceM <= reachM || held.includes(id));
 };
 
@@ -78,8 +82,7 @@ export const judge = (
   const held = previous && !isCertain(previous) ? previous.areas : [];
   const containing = layer.locator.containing(where.point);
   const nearest = layer.locator.nearestOutline(where.point);
-  const farOff =
-    nearest.distanceM > where.uncertaintyM + layer.toleranceM + CLEAR_MARGIN_M;
+  const farOff = nearest.distanceM > reachOf(layer, where) + CLEAR_MARGIN_M;
   const near = farOff ? [] : outlinesInReach(layer, where, held);
   const plain = { nearest, beyond: null, likely: null, mayBeOutside: false };
 
@@ -117,5 +120,5 @@ export const judge = (
 export const fixedAt = (point: LonLat, accuracyM = 0): Whereabouts => ({
   point,
   accuracyM,
-  uncertaintyM: 2 * accuracyM,
+  uncertaintyM: uncertaintyM({ accuracyM, speedMps: null }, 0),
 });

@@ -15,7 +15,8 @@ export const useBorderCues = (): void => {
   useEffect(() => {
     let memory = NO_CUES;
     return usePosition.subscribe(({ reading }, previous) => {
-      if (say(reading) !== say(previous.reading)) announce(say(reading));
+      const text = say(reading);
+      if (text !== say(previous.reading)) announce(text);
       const live = liveReading(reading);
       if (!live) return;
       const cue = nextCue(memory, live.verdict);

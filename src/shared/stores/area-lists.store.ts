@@ -11,14 +11,9 @@ const { useStore, load, update } = createKeptValue(
 export { useStore as useAreaLists, load as loadAreaLists };
 
 export const noteAreaViewed = (area: string): Promise<void> =>
-  update((lists) =>
-    Object.assign(lists, withView(lists, area, new Date().toISOString())),
-  );
+  update((lists) => withView(lists, area, new Date().toISOString()));
 
 export const toggleFavourite = (area: string): Promise<void> =>
   update((lists) =>
-    Object.assign(
-      lists,
-      withFavouriteToggled(lists, area, new Date().toISOString()),
-    ),
+    withFavouriteToggled(lists, area, new Date().toISOString()),
   );

@@ -8,7 +8,7 @@ import {
   type StoredTrack,
   writeTrack,
 } from "@/shared/services/storage/track-shelves";
-import { changeTracks, rememberTracks } from "./tracks.store";
+import { loadTracks, rememberTracks } from "./tracks.store";
 import {
   loadWaypoints,
   rememberWaypoints,
@@ -24,7 +24,7 @@ export const importGpx = async (
   defaultName: DefaultName,
   onProgress: (share: number) => void,
 ): Promise<void> => {
-  await Promise.all([loadWaypoints(), changeTracks(async () => {})]);
+  await Promise.all([loadWaypoints(), loadTracks()]);
   if (
     useWaypoints.getState().waypoints.size + gpx.waypoints.length >
     MOST_WAYPOINTS

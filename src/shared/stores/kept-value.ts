@@ -10,7 +10,9 @@ interface KeptValue<T> {
   useStore: UseBoundStore<StoreApi<T>>;
   load: () => Promise<void>;
   /** Takes new values or an immer recipe. If the write fails, it rejects and nothing changes. */
-  update: (change: Partial<T> | ((draft: Draft<T>) => void)) => Promise<void>;
+  update: (
+    change: Partial<T> | ((draft: Draft<T>) => Draft<T> | void),
+  ) => Promise<void>;
 }
 
 /** A store of one record, which changes only once the change is on disk. */
@@ -39,8 +41,8 @@ export const createKeptValue = <T extends object>(
       inTurn(async () => {
         const slot = await findSlot();
         const next = produce(useStore.getState(), (draft) => {
-          if (typeof change === "function") change(draft);
-          else Object.assign(draft as T, change);
+          if (typeof change === "function") return change(draft);
+          Object.assign(draft as T, change);
         });
         if (next === useStore.getState()) return;
         await shelf.write([[slot, next]]);

@@ -32,7 +32,7 @@ export const useTracks = create<TracksState>(() => ({
 }));
 
 /** Loads the tracks, and gives them as they stood at launch. */
-const atLaunch = once(async (): Promise<Track[]> => {
+export const loadTracks = once(async (): Promise<Track[]> => {
   const tracks = [...(await readAndReport(trackShelf)).records.values()];
   const active = tracks.find(({ state }) => state !== "stopped");
   useTracks.setState({
@@ -54,14 +54,14 @@ export const changeTracks = (
   work: (state: TracksState) => Promise<void>,
 ): Promise<void> =>
   inTurn(async () => {
-    await atLaunch();
+    await loadTracks();
     await work(useTracks.getState());
   });
 
 /** Reads the stored points for the map, a little at a time. */
 export const loadTrackLines = once(async (): Promise<void> => {
   const read = new Map<string, Stretch[]>();
-  for (const { id, batchCount } of await atLaunch()) {
+  for (const { id, batchCount } of await loadTracks()) {
     const pieces: Stretch[][] = [];
     for (const ids of slices(
       Array.from({ length: batchCount }, (_, index) => batchId(id, index)),

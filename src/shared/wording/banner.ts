@@ -2,7 +2,7 @@ import { directionTo } from "@/domain/geo/point";
 import type { PlacedReading, Reading } from "@/domain/locating/banner";
 import type { Layer, Outline } from "@/domain/locating/locator";
 import type { Verdict, Whereabouts } from "@/domain/locating/verdict";
-import { formatAge, formatDistance, formatMargin } from "./measures";
+import { formatAge, formatDistance, formatGpsAccuracy } from "./measures";
 import type { Voice } from "./voice";
 
 const naming = ({ areas }: Verdict) => ({
@@ -66,9 +66,7 @@ const liveDetail = (
   const { t } = voice;
   const { areas, beyond, likely, nearest } = verdict;
   const way = wayTo(voice, where, nearest, toleranceM);
-  const gps = t("banner.gps", {
-    accuracy: formatMargin(voice, where.accuracyM),
-  });
+  const gps = formatGpsAccuracy(voice, where.accuracyM);
   switch (verdict.kind) {
     case "inside":
       return `${t(beyond ? "banner.borderWith" : "banner.outerEdge", { ...way, area: beyond ?? areas[0] })} · ${gps}`;

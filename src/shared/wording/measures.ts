@@ -98,3 +98,6 @@ export const formatAge = (seconds: number): string => {
 /** With decimal points in both languages, as other map programs read them. */
 export const formatCoordinates = ([lon, lat]: LonLat): string =>
   `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+
+export const formatGpsAccuracy = (voice: Voice, metres: number): string =>
+  voice.t("banner.gps", { accuracy: formatMargin(voice, metres) });

@@ -5,7 +5,7 @@ import { pointOf } from "@/domain/waypoints/find";
 import type { Waypoint } from "@/shared/interfaces/waypoint";
 import { placeVerdict } from "./banner";
 import { formatTime } from "./dates";
-import { formatCoordinates, formatMargin } from "./measures";
+import { formatCoordinates, formatGpsAccuracy } from "./measures";
 import type { Voice } from "./voice";
 
 /** Plain text. The body stands alone, as a tweet has no subject. */
@@ -46,7 +46,7 @@ export const positionMessage = (
     fix.point,
     verdict,
     [
-      `${formatTime(voice, fix.at)} · ${voice.t("banner.gps", { accuracy: formatMargin(voice, fix.accuracyM) })}`,
+      `${formatTime(voice, fix.at)} · ${formatGpsAccuracy(voice, fix.accuracyM)}`,
     ],
   );
 

@@ -10,7 +10,10 @@ import type { Waypoint } from "@/shared/interfaces/waypoint";
 import { usePosition } from "@/shared/stores/position.store";
 import { placeVerdict, wayTo } from "@/shared/wording/banner";
 import { formatDate, formatTime } from "@/shared/wording/dates";
-import { formatCoordinates, formatMargin } from "@/shared/wording/measures";
+import {
+  formatCoordinates,
+  formatGpsAccuracy,
+} from "@/shared/wording/measures";
 
 interface WaypointFactsProps {
   waypoint: Waypoint;
@@ -40,11 +43,7 @@ export const WaypointFacts = ({ waypoint, verdict }: WaypointFactsProps) => {
       <Fact
         label={t("banner.sheet.coordinates")}
         value={formatCoordinates(point)}
-        note={
-          accuracyM
-            ? t("banner.gps", { accuracy: formatMargin(voice, accuracyM) })
-            : undefined
-        }
+        note={accuracyM ? formatGpsAccuracy(voice, accuracyM) : undefined}
       />
       <Fact
         label={t("waypoints.fields.category")}
